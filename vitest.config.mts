@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
-// A zone with daylight saving time, so that tests do not depend on the machine's zone.
+// Tests do not depend on the machine's locale or time zone. This zone has daylight saving time.
+process.env.LC_ALL = 'en_GB.UTF-8';
 process.env.TZ = 'Europe/Paris';
 
 export default defineConfig({
