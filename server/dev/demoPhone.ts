@@ -1,0 +1,1 @@
+export const DEMO_PHONE = '+32470123456';
