@@ -1,0 +1,5 @@
+export type HapticFeedback = 'success' | 'error';
+
+export interface HapticsService {
+  playFeedback(feedback: HapticFeedback): void;
+}
