@@ -1,0 +1,97 @@
+import { create, type AxiosInstance } from 'axios';
+
+import { toApiError } from './apiError';
+import type { components, paths } from './schema';
+
+type Schemas = components['schemas'];
+export type Change = Schemas['Change'];
+export type ChangeResult = Schemas['ChangeResult'];
+export type PushResponse = Schemas['PushResponse'];
+export type PullResponse = Schemas['PullResponse'];
+export type SignInResponse = Schemas['SignInResponse'];
+export type Device = NonNullable<paths['/devices']['put']['requestBody']>['content']['application/json'];
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const MEDIA_TIMEOUT_MS = 120_000;
+
+export interface SyncApi {
+  pushChanges(changes: readonly Change[]): Promise<PushResponse>;
+  pullRecords(cursor: string | null): Promise<PullResponse>;
+}
+
+export interface MediaApi {
+  uploadMedia(key: string, bytes: ArrayBuffer): Promise<void>;
+  downloadMedia(key: string): Promise<ArrayBuffer>;
+}
+
+/** The routes that need a session token. */
+export interface AccountApi extends SyncApi, MediaApi {
+  requestCode(phone: string, purpose: 'referral' | 'account_deletion'): Promise<void>;
+  activateReferral(phone: string, code: string): Promise<Schemas['Referral']>;
+  redeemReferralCode(code: string): Promise<void>;
+  registerDevice(device: Device): Promise<void>;
+  deleteAccount(code: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+/** Every method rejects with an `ApiError`. */
+export interface ApiClient {
+  requestSignInCode(phone: string): Promise<void>;
+  signIn(phone: string, code: string): Promise<SignInResponse>;
+  authorize(token: string): AccountApi;
+}
+
+export function createApiClient(baseUrl: string): ApiClient {
+  const http = createHttpClient(baseUrl);
+  return {
+    requestSignInCode: async (phone) => {
+      await http.post('/auth/code', { phone });
+    },
+    signIn: async (phone, code) => (await http.post<SignInResponse>('/auth/verify', { phone, code })).data,
+    authorize: (token) => createAccountApi(createHttpClient(baseUrl, { Authorization: `Bearer ${token}` })),
+  };
+}
+
+function createAccountApi(http: AxiosInstance): AccountApi {
+  return {
+    pushChanges: async (changes) => (await http.post<PushResponse>('/sync/push', { changes })).data,
+    pullRecords: async (cursor) =>
+      (await http.get<PullResponse>('/sync/pull', { params: { since: cursor } })).data,
+    uploadMedia: async (key, bytes) => {
+      await http.put(`/media/${key}`, bytes, {
+        headers: { 'Content-Type': 'image/jpeg' },
+        timeout: MEDIA_TIMEOUT_MS,
+      });
+    },
+    downloadMedia: async (key) =>
+      (
+        await http.get<ArrayBuffer>(`/media/${key}`, {
+          responseType: 'arraybuffer',
+          timeout: MEDIA_TIMEOUT_MS,
+        })
+      ).data,
+    requestCode: async (phone, purpose) => {
+      await http.post('/auth/code', { phone, purpose });
+    },
+    activateReferral: async (phone, code) =>
+      (await http.post<Schemas['Referral']>('/auth/verify', { phone, code, purpose: 'referral' })).data,
+    redeemReferralCode: async (code) => {
+      await http.post('/referral/redeem', { code });
+    },
+    registerDevice: async (device) => {
+      await http.put('/devices', device);
+    },
+    deleteAccount: async (code) => {
+      await http.post('/account/delete', { code });
+    },
+    signOut: async () => {
+      await http.post('/auth/sign-out');
+    },
+  };
+}
+
+function createHttpClient(baseURL: string, headers: Record<string, string> = {}): AxiosInstance {
+  const http = create({ baseURL, headers, timeout: REQUEST_TIMEOUT_MS });
+  http.interceptors.response.use(undefined, (error: unknown) => Promise.reject(toApiError(error)));
+  return http;
+}
