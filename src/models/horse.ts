@@ -1,0 +1,34 @@
+import type { Timestamp } from '@/utils/dates';
+
+import type { Horse } from './records';
+
+/** What a horse's latest movement says about it. Derived on reading and never synced. */
+export interface HorseStatus {
+  readonly currentPlaceId: string | null;
+  /** The place of the latest entry or exit. */
+  readonly lastPlaceId: string | null;
+  readonly lastMovementAt: Timestamp | null;
+  readonly isDeceased: boolean;
+}
+
+export type HorseWithStatus = Horse & HorseStatus;
+
+/** What lists and pickers need of a horse. */
+export type HorseSummary = Pick<
+  Horse,
+  'id' | 'name' | 'idNumber' | 'microchip' | 'birthDate' | 'colour' | 'photoKey'
+> &
+  HorseStatus & {
+    /** `foldText(name)`, for sorting and searching. */
+    readonly foldedName: string;
+  };
+
+/** Removes the separators that people type or paste within a microchip or an ID number. */
+export function stripSeparators(identifier: string): string {
+  return identifier.replace(/[\s.\-‐‑–/]/g, '');
+}
+
+/** Returns the digits in groups of three. */
+export function formatMicrochip(microchip: string): string {
+  return microchip.replace(/(\d{3})(?=\d)/g, '$1 ');
+}

@@ -1,0 +1,36 @@
+import { describe, expect, it } from 'vitest';
+
+import { listHorses } from '@/storage/repositories/horses';
+import { buildHorse } from '@/test/builders';
+import { createTestDatabase } from '@/test/testDatabase';
+
+import { searchHorses } from './horseSearch';
+
+const HORSES = [
+  buildHorse({ name: 'Fleur 100%' }),
+  buildHorse({ name: 'Eden', idNumber: '25000117482930K' }),
+  buildHorse({ name: 'Éclair', microchip: '250259806114372' }),
+  buildHorse({ name: 'L’Étoile' }),
+  buildHorse({ name: 'Cœur' }),
+];
+
+describe('searchHorses', () => {
+  it.each([
+    ['ecl', ['Éclair']],
+    ['ÉCL', ['Éclair']],
+    ['ecl ', ['Éclair']],
+    ['coeur', ['Cœur']],
+    ["l'etoile", ['L’Étoile']],
+    ['806 114', ['Éclair']],
+    ['930k', ['Eden']],
+    ['%', ['Fleur 100%']],
+    ['-', []],
+    [' ', ['Cœur', 'Éclair', 'Eden', 'Fleur 100%', 'L’Étoile']],
+  ])('matches %j to %j', async (query, expectedNames) => {
+    const database = await createTestDatabase({ horse: HORSES });
+
+    const matches = searchHorses(await database.read(listHorses), query);
+
+    expect(matches.map((horse) => horse.name)).toEqual(expectedNames);
+  });
+});

@@ -1,0 +1,17 @@
+import { stripSeparators, type HorseSummary } from '@/models/horse';
+import { foldText, sanitizeText } from '@/utils/text';
+
+/** Returns the horses whose name, ID number or microchip contains `query`, whatever its case and accents. */
+export function searchHorses<T extends HorseSummary>(horses: readonly T[], query: string): readonly T[] {
+  const nameQuery = foldText(sanitizeText(query));
+  if (!nameQuery) return horses;
+  const identifierQuery = stripSeparators(nameQuery) || nameQuery;
+  const matchesIdentifier = (identifier: string | null): boolean =>
+    identifier !== null && stripSeparators(identifier).toLowerCase().includes(identifierQuery);
+  return horses.filter(
+    (horse) =>
+      horse.foldedName.includes(nameQuery) ||
+      matchesIdentifier(horse.idNumber) ||
+      matchesIdentifier(horse.microchip),
+  );
+}

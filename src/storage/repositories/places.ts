@@ -1,0 +1,18 @@
+import type { Place } from '@/models/records';
+import { compareStrings, foldText } from '@/utils/text';
+
+import type { SqlReader } from '../database';
+import { selectRecords } from '../records';
+
+/** Returns every place, archived ones included, sorted by name. */
+export async function listPlaces(reader: SqlReader): Promise<Place[]> {
+  const places = await selectRecords(reader, 'place', 'SELECT * FROM visible_places');
+  return places.sort((left, right) => compareStrings(foldText(left.name), foldText(right.name)));
+}
+
+export async function getPlace(reader: SqlReader, placeId: string): Promise<Place | null> {
+  const [place] = await selectRecords(reader, 'place', 'SELECT * FROM visible_places WHERE id = ?', [
+    placeId,
+  ]);
+  return place ?? null;
+}
