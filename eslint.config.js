@@ -9,6 +9,7 @@ const LAYERS = [
   ['hooks'],
   ['store'],
   ['components'],
+  ['session'],
   ['sync', 'reminders', 'export'],
   ['storage', 'api', 'services'],
   ['selectors'],

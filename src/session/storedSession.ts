@@ -1,0 +1,24 @@
+import type { Services } from '@/services/services';
+
+const SESSION_KEY = 'session';
+
+export interface StoredSession {
+  readonly userId: string;
+  /** E.164. */
+  readonly phone: string;
+  /** Null after the server refused the token. The account's data then waits for the same user. */
+  readonly token: string | null;
+}
+
+export async function loadSession({ secureStorage }: Services): Promise<StoredSession | null> {
+  const json = await secureStorage.getItem(SESSION_KEY);
+  return json ? JSON.parse(json) : null;
+}
+
+export function saveSession({ secureStorage }: Services, session: StoredSession): Promise<void> {
+  return secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+export function deleteSession({ secureStorage }: Services): Promise<void> {
+  return secureStorage.deleteItem(SESSION_KEY);
+}
