@@ -143,3 +143,4 @@ export const pushableEntitySchema = entitySchema.exclude(['referral']);
 export type Entity = z.infer<typeof entitySchema>;
 export type PushableEntity = z.infer<typeof pushableEntitySchema>;
 export type SyncRecord<Name extends Entity = Entity> = z.output<(typeof RECORD_SCHEMAS)[Name]>;
+export type SyncRecordInput<Name extends Entity> = z.input<(typeof RECORD_SCHEMAS)[Name]>;

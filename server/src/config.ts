@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { formatIssues } from './validation.js';
+
+const requiredSetting = z.string({ error: 'Setting is required' });
+
+export const databaseConfigSchema = z.object({
+  DATABASE_URL: requiredSetting.regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+});
+
+export const serverConfigSchema = databaseConfigSchema.extend({
+  PORT: requiredSetting.pipe(z.coerce.number<string>().int().min(0).max(65_535)),
+  HOST: z.string().optional(),
+  MEDIA_DIRECTORY: requiredSetting,
+  SMS_GATEWAY_URL: requiredSetting.pipe(z.url({ protocol: /^https?$/ })),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  /** The number of reverse proxies in front of the server. */
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  CODE_LIMIT_PER_PHONE: z.coerce.number().int().min(1).default(5),
+  CODE_LIMIT_PER_ADDRESS: z.coerce.number().int().min(1).default(60),
+});
+
+/** Throws an error that names each missing or invalid setting. An empty variable counts as unset. */
+export function loadConfig<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (!result.success) {
+    throw new Error(`Invalid settings. ${formatIssues(result.error)}`);
+  }
+  return result.data;
+}

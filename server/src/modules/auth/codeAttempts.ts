@@ -1,0 +1,50 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+
+import type { Queryable, Transaction } from '../../db/database.js';
+import { codeAttempts } from '../../db/tables/accounts.js';
+import { ApiError } from '../../errors.js';
+
+const MAX_FAILURE_COUNT = 5;
+
+/** Failures expire this long after the latest one, which also ends a lock. */
+const LOCK_DURATION_MS = 10 * 60 * 1000;
+
+type CodeAttempts = typeof codeAttempts.$inferSelect;
+
+async function findAttempts(queryable: Queryable, phone: string): Promise<CodeAttempts | undefined> {
+  const [attempts] = await queryable
+    .select()
+    .from(codeAttempts)
+    .where(and(eq(codeAttempts.phone, phone), gt(codeAttempts.expiresAt, new Date().toISOString())));
+  return attempts;
+}
+
+export async function assertPhoneUnlocked(queryable: Queryable, phone: string): Promise<void> {
+  const attempts = await findAttempts(queryable, phone);
+  if (attempts && attempts.failureCount >= MAX_FAILURE_COUNT) {
+    throw new ApiError('too_many_attempts', `phone is locked after ${MAX_FAILURE_COUNT} wrong codes`, {
+      retryAfterMs: Date.parse(attempts.expiresAt) - Date.now(),
+    });
+  }
+}
+
+/** `transaction` must hold the advisory lock of `phone`. */
+export async function recordFailedAttempt(transaction: Transaction, phone: string): Promise<void> {
+  const attempts = await findAttempts(transaction, phone);
+  const values = {
+    failureCount: (attempts?.failureCount ?? 0) + 1,
+    expiresAt: new Date(Date.now() + LOCK_DURATION_MS).toISOString(),
+  };
+  await transaction
+    .insert(codeAttempts)
+    .values({ phone, ...values })
+    .onConflictDoUpdate({ target: codeAttempts.phone, set: values });
+}
+
+export async function clearFailedAttempts(queryable: Queryable, phone: string): Promise<void> {
+  await queryable.delete(codeAttempts).where(eq(codeAttempts.phone, phone));
+}
+
+export async function deleteExpiredAttempts(queryable: Queryable): Promise<void> {
+  await queryable.delete(codeAttempts).where(lte(codeAttempts.expiresAt, new Date().toISOString()));
+}
