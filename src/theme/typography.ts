@@ -29,3 +29,6 @@ export const TYPOGRAPHY = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Limits the system font scale in headers, which do not scroll and would crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;

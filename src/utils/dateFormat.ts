@@ -41,6 +41,8 @@ export const formatLongDate = createFormatter({ day: 'numeric', month: 'long', y
 export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
 /** "January 2027" */
 export const formatMonthAndYear = createFormatter({ month: 'long', year: 'numeric' });
+/** "January" */
+export const formatMonth = createFormatter({ month: 'long' });
 /** "2026" */
 export const formatYear = createFormatter({ year: 'numeric' });
 /** "Wednesday" */

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { type ColorName, createThemedStyles, type Tone, TONES, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'filled' | 'tonal' | 'surface' | 'text' | 'danger';
+
+/** A button as data, for components that choose its appearance themselves. */
+export type ButtonAction = {
+  readonly label: string;
+  readonly icon?: IconName;
+  readonly onPress: () => void;
+};
+
+type Props = ButtonAction & {
+  readonly variant?: ButtonVariant;
+  readonly tone?: Tone;
+  readonly size?: 'large' | 'small';
+  /** Shows a spinner and ignores presses. */
+  readonly isLoading?: boolean;
+  readonly isDisabled?: boolean;
+  readonly 'aria-label'?: string;
+  readonly style?: StyleProp<ViewStyle>;
+};
+
+function getButtonColors(variant: ButtonVariant, tone: Tone): { fill: ColorName; content: ColorName } {
+  switch (variant) {
+    case 'filled':
+      return { fill: TONES[tone].color, content: TONES[tone].onColor };
+    case 'tonal':
+      return { fill: TONES[tone].tint, content: TONES[tone].color };
+    case 'surface':
+      return { fill: 'surface', content: 'text' };
+    case 'text':
+      return { fill: 'transparent', content: TONES[tone].color };
+    case 'danger':
+      return getButtonColors('filled', 'danger');
+  }
+}
+
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'filled',
+  tone = 'primary',
+  size = 'large',
+  isLoading = false,
+  isDisabled = false,
+  'aria-label': ariaLabel,
+  style,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { fill, content } = getButtonColors(variant, tone);
+  const isLarge = size === 'large';
+
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[fill] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {icon && !isLoading && <Icon name={icon} size={isLarge ? 'md' : 'sm'} color={content} />}
+      <Text variant={isLarge ? 'button' : 'labelStrong'} color={content} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ opacities, radii, sizes, spacing }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+  },
+  large: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  small: { gap: spacing.iconGap, paddingHorizontal: spacing.card },
+  disabled: { opacity: opacities.disabled },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,31 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+
+import { type ColorName, type Theme, type Tone, TONES, useTheme } from '@/theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+type Props = {
+  readonly name: IconName;
+  readonly size?: keyof Theme['iconSizes'] | number;
+  readonly tone?: Tone;
+  readonly color?: ColorName;
+};
+
+/** Hidden from screen readers: the text or control beside an icon carries its meaning. */
+export function Icon({
+  name,
+  size = 'lg',
+  tone,
+  color = tone ? TONES[tone].color : 'text',
+}: Props): ReactElement {
+  const { colors, iconSizes } = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={typeof size === 'number' ? size : iconSizes[size]}
+      color={colors[color]}
+    />
+  );
+}
