@@ -56,8 +56,10 @@ export function createNotificationScheduler(
     },
     deliverDue: () => {
       const due = scheduled.filter(isDue);
-      setScheduled(scheduled.filter((notification) => !due.includes(notification)));
-      due.forEach(deliverNotification);
+      if (due.length > 0) {
+        setScheduled(scheduled.filter((notification) => !due.includes(notification)));
+        due.forEach(deliverNotification);
+      }
     },
     emitPress: (notification) => {
       launchPress = notification;
@@ -78,6 +80,6 @@ export function createNotificationScheduler(
   };
 }
 
-export function isDue({ fireAt }: LocalNotification): boolean {
+function isDue({ fireAt }: LocalNotification): boolean {
   return Date.parse(fireAt) <= Date.now();
 }

@@ -7,7 +7,7 @@ export interface DocumentFile {
 }
 
 export interface PdfRequest {
-  /** Printed on A4 without margins, so it brings its own page boxes and padding. */
+  /** Printed on A4 without margins. It must declare `@page { margin: 0 }`, which Android reads. */
   readonly html: string;
   /** Ends in `.pdf` and contains no path separator. */
   readonly fileName: string;

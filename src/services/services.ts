@@ -1,3 +1,5 @@
+import type { ApiClient } from '@/api/apiClient';
+
 import type { AppStateService } from './appState';
 import type { BackgroundTaskService } from './backgroundTask';
 import type { DocumentService } from './documents';
@@ -14,6 +16,7 @@ import type { DatabaseService } from './sqlite';
 
 /** Everything the app needs from the device and the server. The entry module supplies it. */
 export interface Services {
+  readonly api: ApiClient;
   readonly appState: AppStateService;
   readonly appVersion: string;
   readonly backgroundTask: BackgroundTaskService;
