@@ -20,6 +20,10 @@ module.exports = {
   testMatch: ['**/*.test.tsx'],
   testTimeout: 60_000,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/test/setupLocale.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/src/test/setupLocale.ts',
+    '<rootDir>/src/test/setupSafeArea.ts',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };

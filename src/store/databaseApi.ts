@@ -23,7 +23,7 @@ export const databaseApi = createApi({
 /** A thrown error is passed on as it is, so `unwrap()` rejects with the same instance. */
 export function createAccountQueryFn<Result, Arg = void>(
   operation: (account: Account, arg: Arg) => Promise<Result>,
-): QueryFn<Arg, Result> {
+): QueryFn<NoInfer<Arg>, Result> {
   return async (arg, { extra }) => {
     try {
       return { data: await operation(extra as Account, arg) };
@@ -35,16 +35,16 @@ export function createAccountQueryFn<Result, Arg = void>(
 
 export function createReadFn<Result, Arg = void>(
   read: (reader: SqlReader, arg: Arg) => Promise<Result>,
-): QueryFn<Arg, Result> {
-  return createAccountQueryFn(({ database }, arg) => database.read((reader) => read(reader, arg)));
+): QueryFn<NoInfer<Arg>, Result> {
+  return createAccountQueryFn(({ database }, arg: Arg) => database.read((reader) => read(reader, arg)));
 }
 
 /** Runs `write` in one transaction. RTK Query rejects `undefined` data, so no result becomes null. */
 export function createWriteFn<Result, Arg = void>(
   write: (transaction: Transaction, arg: Arg) => Promise<Result>,
-): QueryFn<Arg, Result> {
+): QueryFn<NoInfer<Arg>, Result> {
   return createAccountQueryFn(
-    async ({ database }, arg) =>
+    async ({ database }, arg: Arg) =>
       ((await database.write((transaction) => write(transaction, arg))) ?? null) as Result,
   );
 }

@@ -13,3 +13,17 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 export function indexById<Item extends { readonly id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+/** Returns a copy of `set` with `items` added if `isMember`, and removed otherwise. */
+export function setMembership<Item>(
+  set: ReadonlySet<Item>,
+  items: readonly Item[],
+  isMember: boolean,
+): Set<Item> {
+  const result = new Set(set);
+  for (const item of items) {
+    if (isMember) result.add(item);
+    else result.delete(item);
+  }
+  return result;
+}

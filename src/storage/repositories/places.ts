@@ -1,8 +1,9 @@
+import type { PlaceDetails } from '@/models/place';
 import type { Place } from '@/models/records';
 import { compareStrings, foldText } from '@/utils/text';
 
-import type { SqlReader } from '../database';
-import { selectRecords } from '../records';
+import type { SqlReader, Transaction } from '../database';
+import { saveRecords, selectRecords } from '../records';
 
 /** Returns every place, archived ones included, sorted by name. */
 export async function listPlaces(reader: SqlReader): Promise<Place[]> {
@@ -15,4 +16,19 @@ export async function getPlace(reader: SqlReader, placeId: string): Promise<Plac
     placeId,
   ]);
   return place ?? null;
+}
+
+export interface PlaceInput extends PlaceDetails {
+  /** Absent for a new place. */
+  readonly id?: string;
+}
+
+/** Returns the place's id. */
+export async function savePlace(
+  transaction: Transaction,
+  { id = transaction.createId(), ...details }: PlaceInput,
+): Promise<string> {
+  const archived = (await getPlace(transaction, id))?.archived ?? false;
+  await saveRecords(transaction, 'place', [{ ...details, id, archived, deleted: false }]);
+  return id;
 }

@@ -1,0 +1,59 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Screen } from '@/components/layout/Screen';
+import { AccountContext, useSessionManager, useSessionState } from '@/hooks/useSession';
+import type { Account } from '@/session/account';
+import { createAccountStore } from '@/store/store';
+import { useNavigationTheme } from '@/theme';
+
+import { AccountNavigator } from './AccountNavigator';
+import { AuthNavigator } from './AuthNavigator';
+
+export function RootNavigator(): ReactElement | null {
+  const theme = useNavigationTheme();
+  const session = useSessionState();
+  const { restoreSession } = useSessionManager();
+
+  switch (session.status) {
+    case 'restoring':
+      return null;
+    case 'restoreFailed':
+      return (
+        <Screen>
+          <ErrorState title="Your register didn’t open" onRetry={restoreSession} />
+        </Screen>
+      );
+    case 'signedOut':
+      return (
+        <NavigationContainer theme={theme}>
+          <AuthNavigator />
+        </NavigationContainer>
+      );
+    case 'signedIn':
+      return (
+        <AccountProvider account={session.account}>
+          <NavigationContainer theme={theme}>
+            <AccountNavigator />
+          </NavigationContainer>
+        </AccountProvider>
+      );
+  }
+}
+
+function AccountProvider({
+  account,
+  children,
+}: {
+  readonly account: Account;
+  readonly children: ReactNode;
+}): ReactElement {
+  const [store] = useState(() => createAccountStore(account));
+  return (
+    <AccountContext value={account}>
+      <Provider store={store}>{children}</Provider>
+    </AccountContext>
+  );
+}

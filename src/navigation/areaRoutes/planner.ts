@@ -1,0 +1,3 @@
+export type PlannerRoutes = {
+  PlannedActDetail: { plannedActId: string };
+};

@@ -1,0 +1,3 @@
+export type PrescriptionRoutes = {
+  PrescriptionDetail: { prescriptionId: string };
+};

@@ -1,0 +1,4 @@
+export type SettingsRoutes = {
+  AccountDetails: undefined;
+  Referral: undefined;
+};

@@ -1,0 +1,3 @@
+import { Stack } from '../stack';
+
+export const prescriptionScreens = <Stack.Group>{null}</Stack.Group>;

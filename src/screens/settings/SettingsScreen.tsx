@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { TabScreen } from '../shared/TabScreen';
+
+export function SettingsScreen(): ReactElement {
+  return <TabScreen title="Settings">{null}</TabScreen>;
+}
