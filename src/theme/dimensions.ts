@@ -36,7 +36,7 @@ export const SIZES = {
   illustrationCompact: 120,
   dialogWidth: 400,
   sheetWidth: 480,
-  paragraphWidth: 300,
+  paragraphWidth: 264,
 } as const;
 
 export const ICON_SIZES = { xs: 14, sm: 16, md: 20, lg: 24 } as const;

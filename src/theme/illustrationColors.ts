@@ -54,7 +54,7 @@ export const COAT_COLORS = {
   dun: { background: '#F8EBC6', coat: '#BE9650', mane: '#3F2E1E' },
   roan: { background: '#EFDFDA', coat: '#A67D70', mane: '#5E3A30' },
   pinto: { background: '#D8CDB8', coat: '#FBF8F2', mane: '#553624' },
-  unknown: { background: '#DFEADD', coat: '#6F9672', mane: '#2F5B3F' },
+  unknown: { background: '#EFE8D9', coat: '#A89884', mane: '#6B5D52' },
 } as const;
 
 export const COAT_DETAIL_COLORS = {

@@ -55,5 +55,5 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   message: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minHeight: sizes.control },
+  action: { flexGrow: 1, minHeight: sizes.control, paddingHorizontal: spacing.sm },
 }));

@@ -11,7 +11,7 @@ type Props = {
 
 export function ErrorState({
   title = 'This didn’t load',
-  message = 'Nothing has been changed. Please try again.',
+  message = 'Your records have not been changed. Please try again.',
   onRetry,
   isCompact,
 }: Props): ReactElement {

@@ -20,9 +20,9 @@ type Props = Omit<FormFieldProps, 'isOptional'> & {
 
 function parseCode(text: string, previousCode: string): string {
   // A code that is pasted after existing digits replaces them.
-  const isAppendedCode = text.startsWith(previousCode) && text.length >= previousCode.length + CODE_LENGTH;
-  const input = isAppendedCode ? text.slice(previousCode.length) : text;
-  return (DELIMITED_CODE_PATTERN.exec(input)?.[0] ?? input).replace(/\D/g, '').slice(0, CODE_LENGTH);
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const match = DELIMITED_CODE_PATTERN.exec(appendedText) ?? DELIMITED_CODE_PATTERN.exec(text);
+  return (match?.[0] ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
 /** One invisible input over six cells, because autofill and paste need a single input. */

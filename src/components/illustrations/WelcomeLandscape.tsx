@@ -19,14 +19,14 @@ export function WelcomeLandscape({ height }: Props): ReactElement {
         <Cloud colors={colors} transform="translate(120 52)" />
         <Cloud colors={colors} transform="translate(318 76) scale(0.8)" />
         <Path
-          d="M-1200 150Q-700 110 -400 160T0 168Q70 128 160 162T390 150T800 160T1600 150V330H-1200Z"
+          d="M-1200 170Q-700 110 -300 160Q-60 202 0 168Q70 128 160 162T390 150Q500 114 800 160T1600 150V330H-1200Z"
           fill={colors.farHill}
         />
         <Tree colors={colors} transform="translate(34 176) scale(0.95)" />
         <Barn colors={colors} transform="translate(54 116)" />
         <Tree colors={colors} transform="translate(142 178) scale(0.7)" />
         <Path
-          d="M-1200 210Q-600 180 -300 212T0 204Q90 178 200 206T390 200T800 205T1600 200V330H-1200Z"
+          d="M-1200 210Q-600 180 -300 208Q-90 230 0 204Q90 178 200 206T390 200Q450 175 800 205T1600 200V330H-1200Z"
           fill={colors.middleHill}
         />
         <Tree colors={colors} transform="translate(366 226) scale(0.9)" />

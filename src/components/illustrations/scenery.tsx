@@ -5,6 +5,9 @@ import type { IllustrationColors } from '@/theme';
 
 import { STANDING_HORSE_PATHS } from './horsePaths';
 
+// Runs far to the left, so that it reaches the edge of a wide landscape.
+const FENCE_PATH = `M128 10h-1400M128 24h-1400M120 0${'v38m-38 -38'.repeat(36)}`;
+
 export type DrawingProps = { readonly colors: IllustrationColors };
 
 type Props = DrawingProps & { readonly transform: string };
@@ -36,7 +39,7 @@ export function Fence({ colors, transform }: Props): ReactElement {
   return (
     <Path
       transform={transform}
-      d="M-600 10H128M-600 24H128M-32 0V38M6 0V38M44 0V38M82 0V38M120 0V38"
+      d={FENCE_PATH}
       stroke={colors.fence}
       strokeWidth={4.5}
       strokeLinecap="round"

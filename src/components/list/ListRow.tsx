@@ -6,6 +6,7 @@ import { createThemedStyles, type TextVariant, type Tone } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useHasLargeText } from '../useHasLargeText';
 
 export type ListRowContentProps = {
   readonly title: string;
@@ -49,6 +50,8 @@ export function ListRow({
   ...accessibilityProps
 }: Props): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, !hasLargeText && styles.inlineContent];
   const content = (
     <>
       {leading}
@@ -74,22 +77,24 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
+    <View style={[!hasLargeText && styles.row, isDisabled && styles.disabled]}>
       {onPress ? (
         <Touchable
           {...accessibilityProps}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View {...accessibilityProps} accessible style={styles.content}>
+        <View {...accessibilityProps} accessible style={contentStyle}>
           {content}
         </View>
       )}
-      {action ? <View style={[styles.trailing, styles.action]}>{action}</View> : null}
+      {action ? (
+        <View style={hasLargeText ? styles.stackedAction : [styles.trailing, styles.action]}>{action}</View>
+      ) : null}
     </View>
   );
 }
@@ -98,7 +103,6 @@ const useStyles = createThemedStyles(({ opacities, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   disabled: { opacity: opacities.disabled },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -106,7 +110,9 @@ const useStyles = createThemedStyles(({ opacities, sizes, spacing }) => ({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.md,
   },
+  inlineContent: { flex: 1 },
   lines: { flex: 1 },
   trailing: { maxWidth: '42%' },
   action: { marginLeft: -spacing.iconGap, marginRight: spacing.card, paddingVertical: spacing.iconGap },
+  stackedAction: { paddingHorizontal: spacing.card, paddingBottom: spacing.md },
 }));

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderComponent } from '@/test/renderComponent';
+
+import { Button } from '../Button';
+import { useDialog } from './DialogProvider';
+
+const DELETE_OPTIONS = { title: 'Delete Éclair?', confirmLabel: 'Delete' };
+
+async function openDialog(requestDialog: (dialog: ReturnType<typeof useDialog>) => Promise<unknown>) {
+  const onResult = jest.fn();
+  function Trigger() {
+    const dialog = useDialog();
+    return <Button label="Open" onPress={() => void requestDialog(dialog).then(onResult)} />;
+  }
+  await renderComponent(<Trigger />);
+  await pressControl('Open');
+  return onResult;
+}
+
+it.each([
+  ['Delete', true],
+  ['Cancel', false],
+])('resolves a confirmation answered with %s to %s', async (label, expectedResult) => {
+  const onResult = await openDialog(({ confirmAction }) => confirmAction(DELETE_OPTIONS));
+
+  await pressControl(label);
+
+  expect(onResult).toHaveBeenCalledWith(expectedResult);
+  expect(screen.queryByText(DELETE_OPTIONS.title)).toBeNull();
+});
+
+it('resolves a choice to the value of the pressed action', async () => {
+  const actions = [
+    { value: 'move', label: 'Move horses' },
+    { value: 'archive', label: 'Archive anyway' },
+  ];
+  const onResult = await openDialog(({ chooseAction }) => chooseAction({ title: 'Archive?', actions }));
+
+  await pressControl('Archive anyway');
+
+  expect(onResult).toHaveBeenCalledWith('archive');
+});
+
+it('queues a dialog that is requested while another is open', async () => {
+  const onResult = await openDialog(({ confirmAction }) =>
+    Promise.all([
+      confirmAction(DELETE_OPTIONS),
+      confirmAction({ title: 'Sign out?', confirmLabel: 'Sign out' }),
+    ]),
+  );
+
+  await pressControl('Cancel');
+  await pressControl('Sign out');
+
+  expect(onResult).toHaveBeenCalledWith([false, true]);
+});
