@@ -1,0 +1,35 @@
+import { networkInterfaces } from 'node:os';
+
+import { concurrently } from 'concurrently';
+
+const EXPO_PORT = 8081;
+
+const lanAddress = Object.values(networkInterfaces())
+  .flat()
+  .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+
+console.log(`
+In a browser: http://localhost:${EXPO_PORT}
+On a phone:   join this computer's network and open exp://${lanAddress ?? '<its address>'}:${EXPO_PORT} in Expo Go
+`);
+
+const { commands, result } = concurrently(
+  [
+    { name: 'server', command: 'npm run --silent dev --prefix server' },
+    // Only Expo is attached to the terminal, which its QR code and keyboard shortcuts need.
+    { name: 'app', command: `npm run --silent start --workspace dev -- --port ${EXPO_PORT}`, raw: true },
+  ],
+  { killOthersOn: ['success', 'failure'], prefix: 'name' },
+);
+
+// A signal sent to npm alone ends only the shell between npm and this process, which is then orphaned.
+const parentPid = process.ppid;
+setInterval(() => {
+  if (process.ppid !== parentPid) {
+    commands.forEach((command) => command.kill());
+  }
+}, 500).unref();
+
+result.catch(() => {
+  process.exitCode = 1;
+});
