@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from 'node:zlib';
+
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -32,7 +34,9 @@ export function createApp(dependencies: AppDependencies): Express {
   app.set('trust proxy', trustedProxyCount);
   app.disable('etag');
 
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(createRequestLogger(logger), helmet());
+  // On a pull page, this level takes half the time of the default for a tenth more bytes.
+  app.use(compression({ level: zlibConstants.Z_BEST_SPEED }));
   app.use((_request, response, next) => {
     // A phone's HTTP cache would keep an account's records and images after sign-out.
     response.set('Cache-Control', 'no-store');

@@ -9,6 +9,7 @@ import type { Logger } from 'pino';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 60_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 export type Database = NodePgDatabase & { readonly $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -22,11 +23,15 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // Releases the account locks of an instance that vanished during a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    onConnect: async (client) => {
+      // An `error` event without a listener ends the process, and the pool listens only to idle clients.
+      client.on('error', (err) => logger.warn({ err }, 'Database connection lost'));
+      // Dates and instants are read as text, whose format depends on these settings.
+      await client.query(`SET TimeZone = 'UTC'; SET DateStyle = 'ISO'`);
+    },
   });
-  // An `error` event without a listener ends the process, and the pool listens only to idle clients.
-  pool.on('connect', (client) =>
-    client.on('error', (err) => logger.warn({ err }, 'Database connection lost')),
-  );
   pool.on('error', () => logger.debug('Idle database client removed from the pool'));
   return drizzle(pool);
 }
