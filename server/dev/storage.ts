@@ -20,7 +20,7 @@ export interface TemporaryStorage extends Storage {
 /** Its message is one line that says what to set. */
 export class DatabaseConnectionError extends Error {}
 
-function getDatabaseUrl(databaseName: string): string {
+export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_CONFIG.DATABASE_URL);
   url.pathname = databaseName;
   return url.href;

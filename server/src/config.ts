@@ -12,7 +12,10 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   PORT: requiredSetting.pipe(z.coerce.number<string>().int().min(0).max(65_535)),
   HOST: z.string().optional(),
   MEDIA_DIRECTORY: requiredSetting,
-  SMS_GATEWAY_URL: requiredSetting.pipe(z.url({ protocol: /^https?$/ })),
+  SMS_GATEWAY_URL: requiredSetting
+    // `fetch` rejects a URL with credentials, and quotes them in its error.
+    .refine((url) => !/\/\/[^/?]*@/.test(url), 'Expected no credentials in the URL; use SMS_GATEWAY_TOKEN')
+    .pipe(z.url({ protocol: /^https?$/ })),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),

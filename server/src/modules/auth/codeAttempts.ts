@@ -19,17 +19,21 @@ async function findAttempts(queryable: Queryable, phone: string): Promise<CodeAt
   return attempts;
 }
 
+function createLockError(retryAfterMs: number): ApiError {
+  return new ApiError('too_many_attempts', `phone is locked after ${MAX_FAILURE_COUNT} wrong codes`, {
+    retryAfterMs,
+  });
+}
+
 export async function assertPhoneUnlocked(queryable: Queryable, phone: string): Promise<void> {
   const attempts = await findAttempts(queryable, phone);
   if (attempts && attempts.failureCount >= MAX_FAILURE_COUNT) {
-    throw new ApiError('too_many_attempts', `phone is locked after ${MAX_FAILURE_COUNT} wrong codes`, {
-      retryAfterMs: Date.parse(attempts.expiresAt) - Date.now(),
-    });
+    throw createLockError(Date.parse(attempts.expiresAt) - Date.now());
   }
 }
 
-/** `transaction` must hold the advisory lock of `phone`. */
-export async function recordFailedAttempt(transaction: Transaction, phone: string): Promise<void> {
+/** Counts a wrong code and returns the error to answer with. `transaction` must hold the lock of `phone`. */
+export async function recordFailedAttempt(transaction: Transaction, phone: string): Promise<ApiError> {
   const attempts = await findAttempts(transaction, phone);
   const values = {
     failureCount: (attempts?.failureCount ?? 0) + 1,
@@ -39,6 +43,9 @@ export async function recordFailedAttempt(transaction: Transaction, phone: strin
     .insert(codeAttempts)
     .values({ phone, ...values })
     .onConflictDoUpdate({ target: codeAttempts.phone, set: values });
+  return values.failureCount < MAX_FAILURE_COUNT
+    ? new ApiError('wrong_code', 'code does not match the code that was sent')
+    : createLockError(LOCK_DURATION_MS);
 }
 
 export async function clearFailedAttempts(queryable: Queryable, phone: string): Promise<void> {

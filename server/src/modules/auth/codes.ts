@@ -64,7 +64,7 @@ export async function consumeCode(
 ): Promise<void> {
   const matchesKey = and(eq(verificationCodes.phone, phone), eq(verificationCodes.purpose, purpose));
 
-  const isCorrect = await runTransaction(database, async (transaction) => {
+  const attemptError = await runTransaction(database, async (transaction) => {
     // Attempts for one number run one at a time, so parallel guesses cannot exceed the limit.
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${phone}))`);
     await assertPhoneUnlocked(transaction, phone);
@@ -77,17 +77,15 @@ export async function consumeCode(
       throw new ApiError('code_expired', `phone has no unexpired code for purpose ${purpose}`);
     }
     if (storedCode.codeHash !== hashText(code)) {
-      await recordFailedAttempt(transaction, phone);
       // Throwing here would roll the failure count back.
-      return false;
+      return recordFailedAttempt(transaction, phone);
     }
     await transaction.delete(verificationCodes).where(matchesKey);
     await clearFailedAttempts(transaction, phone);
-    return true;
+    return undefined;
   });
 
-  if (!isCorrect) {
-    await assertPhoneUnlocked(database, phone);
-    throw new ApiError('wrong_code', 'code does not match the code that was sent');
+  if (attemptError) {
+    throw attemptError;
   }
 }

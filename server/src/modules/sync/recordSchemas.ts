@@ -7,11 +7,21 @@ function makeOptional<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.
   return schema.nullable().default(null);
 }
 
+/** Zod reports every invalid element, which would take seconds for a push that holds millions. */
+function truncateAfterInvalidId(ids: unknown): unknown {
+  if (!Array.isArray(ids)) {
+    return ids;
+  }
+  const invalidIndex = ids.findIndex((id) => !z.validate(uuidSchema, id));
+  return invalidIndex === -1 ? ids : ids.slice(0, invalidIndex + 1);
+}
+
 const optionalText = makeOptional(textSchema.max(200));
 const optionalNote = makeOptional(textSchema.max(2000));
 const optionalUuid = makeOptional(uuidSchema);
 const optionalDate = makeOptional(dateSchema);
-const horseIds = z.array(uuidSchema).max(5000);
+const horseIds = z.preprocess(truncateAfterInvalidId, z.array(uuidSchema).max(5000));
+const prescriptionIds = z.preprocess(truncateAfterInvalidId, z.array(uuidSchema).max(100));
 const remindMinutes = z.int().min(0).max(10_080);
 const careKind = z.enum(['vaccination', 'deworming', 'veterinary']);
 
@@ -82,7 +92,7 @@ const careActSchema = baseRecordSchema
     dose: optionalText,
     practitioner: optionalText,
     notes: optionalNote,
-    prescriptionIds: z.array(uuidSchema).max(100),
+    prescriptionIds,
     administrationRoute: optionalText,
     treatmentEndDate: optionalDate,
     withdrawalDays: makeOptional(z.int().min(0).max(9999)),

@@ -29,11 +29,7 @@ export const changeSchema = createEntityUnion(
 
 /** What a push needs to be answered at all. Each change is then validated, and rejected, separately. */
 export const pushEnvelopeSchema = z.object({
-  // The length is checked first, so an oversized array fails without its elements being parsed.
-  changes: z
-    .array(z.unknown())
-    .max(MAX_CHANGES_PER_PUSH)
-    .pipe(z.array(z.looseObject({ id: z.guid(), entity: pushableEntitySchema }))),
+  changes: z.array(z.looseObject({ id: z.guid(), entity: pushableEntitySchema })).max(MAX_CHANGES_PER_PUSH),
 });
 
 const changeResultSchema = z
