@@ -26,12 +26,15 @@ export default defineConfig({
       url: `${API_URL}/health`,
       env: { PORT: String(API_PORT), HOST: '127.0.0.1' },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      reuseExistingServer: !process.env.CI,
     },
     {
-      command: `npm run export -w dev && npm run serve -w dev -- --port ${PREVIEW_PORT}`,
+      command: `npm run export && npx expo serve --port ${PREVIEW_PORT}`,
+      cwd: 'dev',
       url: PREVIEW_URL,
       env: { EXPO_OFFLINE: '1' },
       timeout: 600_000,
+      reuseExistingServer: !process.env.CI,
     },
   ],
 });

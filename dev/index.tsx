@@ -17,10 +17,10 @@ import { addSmsBanners } from './standIns/smsBanners';
 const DEV_SERVER_PORT = 3000;
 const isBrowser = Platform.OS === 'web';
 
-/** The dev server runs on the computer that serves the bundle. */
+/** The dev server runs on the computer that serves the bundle. `?apiPort=` selects another port. */
 function getDevServerUrl(): string {
-  const { hostname } = isBrowser ? window.location : new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return `http://${hostname}:${DEV_SERVER_PORT}`;
+  const bundleUrl = new URL(isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`);
+  return `http://${bundleUrl.hostname}:${bundleUrl.searchParams.get('apiPort') ?? DEV_SERVER_PORT}`;
 }
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || getDevServerUrl();
