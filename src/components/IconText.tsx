@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { createThemedStyles, type Tone } from '@/theme';
+import { createThemedStyles, type Tone, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,11 +15,13 @@ type Props = {
 
 /** A caption led by a small icon. */
 export function IconText({ icon, tone = 'neutral', numberOfLines, children }: Props): ReactElement {
+  const { iconSizes, typography } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name={icon} size="xs" tone={tone} />
+      <View style={[styles.icon, { height: typography.caption.lineHeight * fontScale }]}>
+        <Icon name={icon} size={iconSizes.xs * fontScale} tone={tone} />
       </View>
       <Text variant="caption" tone={tone} numberOfLines={numberOfLines} style={styles.text}>
         {children}
@@ -28,8 +30,8 @@ export function IconText({ icon, tone = 'neutral', numberOfLines, children }: Pr
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, typography }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { height: typography.caption.lineHeight, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 }));

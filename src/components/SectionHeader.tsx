@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    gap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, type Tone, TONES, useTheme } from '@/theme';
+import { type ColorName, MAX_BAR_FONT_SCALE, type TextVariant, type Tone, TONES, useTheme } from '@/theme';
+
+const TITLE_VARIANTS: readonly TextVariant[] = ['display', 'tabTitle', 'title'];
 
 type Props = TextProps & {
   readonly variant?: TextVariant;
@@ -23,6 +25,7 @@ export function Text({
   const { colors, typography } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? MAX_BAR_FONT_SCALE : undefined}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

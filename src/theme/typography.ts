@@ -30,5 +30,5 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Limits the system font scale in headers, which do not scroll and would crowd out the content. */
+/** Limits the system font scale of titles, whose words would break, and of bars, which do not scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 
 import type { ButtonAction } from '../Button';
 import { Text } from '../Text';
@@ -32,12 +32,17 @@ export function Snackbar({ options, onHide }: Props): ReactElement {
 
   return (
     <View role="status" style={[styles.snackbar, !action && styles.passive]}>
-      <Text variant="label" color="onInverseSurface" style={styles.message}>
+      <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="label"
+        color="onInverseSurface"
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
         <Touchable onPress={handleActionPress} style={styles.action}>
-          <Text variant="labelStrong" color="inversePrimary">
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="labelStrong" color="inversePrimary">
             {action.label}
           </Text>
         </Touchable>

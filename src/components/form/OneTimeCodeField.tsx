@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 import { BareTextInput } from '../BareTextInput';
 import { Text } from '../Text';
@@ -49,7 +49,7 @@ export function OneTimeCodeField({ name, label, hint, onComplete }: Props): Reac
               hasError={Boolean(error)}
               style={styles.cell}
             >
-              <Text variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.digit}>
+              <Text variant="title" style={styles.digit}>
                 {value[index]}
               </Text>
             </InputFrame>

@@ -5,6 +5,7 @@ import { createThemedStyles } from '@/theme';
 
 import { BareTextInput } from '../BareTextInput';
 import { Text } from '../Text';
+import { useHasLargeText } from '../useHasLargeText';
 import { Field, type FormFieldProps } from './Field';
 import { InputFrame } from './InputFrame';
 import { FormLayoutContext } from './formLayout';
@@ -35,6 +36,7 @@ export function TextField({
 }: Props): ReactElement {
   const styles = useStyles();
   const { value, error, setValue } = useFormField(name, onChangeText);
+  const hasLargeText = useHasLargeText();
   const layout = useContext(FormLayoutContext);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -47,9 +49,9 @@ export function TextField({
 
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error}>
-      <View style={styles.row}>
+      <View style={[styles.controls, !hasLargeText && styles.row]}>
         {leading}
-        <InputFrame isFocused={isFocused} hasError={Boolean(error)} style={styles.frame}>
+        <InputFrame isFocused={isFocused} hasError={Boolean(error)} style={!hasLargeText && styles.frame}>
           <BareTextInput
             ref={inputRef}
             aria-label={label}
@@ -80,7 +82,8 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  controls: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   frame: { flex: 1 },
   input: { flex: 1, minHeight: sizes.input, paddingHorizontal: spacing.card },
   multiline: { minHeight: sizes.multilineInput, paddingVertical: spacing.card, textAlignVertical: 'top' },

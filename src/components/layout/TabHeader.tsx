@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 import { Text } from '../Text';
 
@@ -11,7 +11,7 @@ export function TabHeader({ title, actions }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="tabTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
+      <Text role="heading" variant="tabTitle" style={styles.title}>
         {title}
       </Text>
       <View style={styles.actions}>{actions}</View>
