@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['{src,dev,test}/**/*.test.ts'],
     // Each file has its own pool; two at a time stay far below PostgreSQL's 100 connections.
     maxWorkers: 2,
+    // Files share no database, and importing the dependencies once per worker saves a third of the run.
+    isolate: false,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
