@@ -19,7 +19,7 @@ interface ServerOptions {
   readonly host: string | undefined;
 }
 
-export interface RunningServer {
+interface RunningServer {
   readonly port: number;
   /** Refuses new connections, and resolves when the requests in flight have been answered. */
   readonly stopServer: () => Promise<void>;

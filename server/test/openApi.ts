@@ -11,7 +11,7 @@ interface Operation {
   readonly responses: Record<string, { content?: object }>;
 }
 
-export type HttpMethod = 'get' | 'post' | 'put';
+type HttpMethod = 'get' | 'post' | 'put';
 
 const document: { paths: Record<string, Record<string, Operation>> } = JSON.parse(
   readFileSync(new URL('../openapi.json', import.meta.url), 'utf8'),

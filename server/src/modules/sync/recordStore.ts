@@ -20,7 +20,7 @@ const RECORD_TABLES: Readonly<Record<Entity, RecordTable>> = {
   referral: tables.referrals,
 };
 
-export interface PageSummary {
+interface PageSummary {
   /** The entities that have a record in the page. */
   readonly entities: readonly Entity[];
   readonly recordCount: number;
