@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+
+import { useAccount } from '../useSession';
+
+interface ManualSync {
+  /** True only during a sync that `startSync` began, so automatic syncs cause no flicker. */
+  readonly isSyncing: boolean;
+  readonly startSync: () => Promise<void>;
+}
+
+export function useManualSync(): ManualSync {
+  const { sync } = useAccount();
+  const { showSnackbar } = useSnackbar();
+  const [isSyncing, setIsSyncing] = useState(false);
+
+  async function startSync(): Promise<void> {
+    setIsSyncing(true);
+    await sync.syncNow();
+    setIsSyncing(false);
+    if (!sync.getActivity().isConnected) {
+      showSnackbar({ message: 'You’re offline. Sync will start when you’re connected.' });
+    }
+  }
+
+  return { isSyncing, startSync };
+}
