@@ -1,0 +1,25 @@
+import type { CareKind, Horse, PlannedAct, RecordFields } from '../records';
+
+/** The fields of a planned act that the keeper enters. */
+export type PlannedActDetails = Omit<RecordFields<PlannedAct>, 'status' | 'doneCareActId'>;
+
+export type PlannedActHorse = Pick<Horse, 'id' | 'name' | 'colour' | 'photoKey'>;
+
+export interface PlannedActWithHorses extends PlannedAct {
+  /** Sorted by name. Unlike `horseIds`, it omits deleted horses and, while the act is planned, deceased ones. */
+  readonly horses: readonly PlannedActHorse[];
+}
+
+/** What a row of the horse list shows of the horse's earliest planned act. */
+export type NextAct = Pick<PlannedAct, 'title' | 'dueAt'>;
+
+/** The suggested title of a health act. */
+export const CARE_KIND_TITLES: Readonly<Record<CareKind, string>> = {
+  vaccination: 'Vaccination',
+  deworming: 'Deworming',
+  veterinary: 'Vet visit',
+};
+
+export function isOverdue({ status, dueAt }: Pick<PlannedAct, 'status' | 'dueAt'>, now: Date): boolean {
+  return status === 'planned' && Date.parse(dueAt) < now.getTime();
+}

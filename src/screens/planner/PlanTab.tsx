@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { ButtonAction } from '@/components/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useFinishedActs } from '@/hooks/planner/useFinishedActs';
+import { useNow } from '@/hooks/useNow';
+import type { HorseWithStatus } from '@/models/horse';
+import { formatRepeat } from '@/models/planner/recurrence';
+import { buildHistorySections, buildOpenSections } from '@/selectors/plannerSections';
+import { useListOpenPlannedActsQuery } from '@/store/plannedActsApi';
+import { combineQueries } from '@/store/queryResult';
+
+import { PlannedActList } from './PlannedActList';
+import { QueryBoundary } from '../shared/QueryBoundary';
+
+type Props = { readonly horse: HorseWithStatus; readonly header: ReactElement };
+
+/** A horse's planned acts, followed by its done and skipped ones. */
+export function PlanTab({ horse, header }: Props): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const history = useFinishedActs(horse.id);
+  const query = combineQueries({
+    openActs: useListOpenPlannedActsQuery({ horseId: horse.id }),
+    finishedActs: history.query,
+  });
+  const addAction: ButtonAction | undefined = horse.isDeceased
+    ? undefined
+    : {
+        label: 'Plan an act',
+        icon: 'plus',
+        onPress: () => navigation.navigate('PlannedActForm', { horseIds: [horse.id] }),
+      };
+
+  return (
+    <QueryBoundary query={query} listHeader={header}>
+      {({ openActs, finishedActs }) => (
+        <PlannedActList
+          sections={[...buildOpenSections(openActs, now), ...buildHistorySections(finishedActs)]}
+          now={now}
+          action={addAction}
+          formatDetail={(act) => (act.status === 'planned' ? formatRepeat(act) : null)}
+          onEndReached={history.loadNextPage}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState
+              isCompact
+              illustration="planner"
+              title="Nothing planned"
+              message={addAction && 'Plan a vaccination, the farrier or a lesson, and get a reminder.'}
+              action={addAction}
+            />
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SectionList, type SectionListProps } from 'react-native';
+
+import type { ButtonAction } from '@/components/Button';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useScrollProps } from '@/components/layout/useScrollProps';
+import { GroupedRow } from '@/components/list/GroupedRow';
+import { usePlannedActActions } from '@/hooks/planner/usePlannedActActions';
+import { formatDue, formatHorseNames } from '@/selectors/plannedActText';
+import type { Occurrence, PlannerSection } from '@/selectors/plannerSections';
+
+import { PlannedActRow } from './PlannedActRow';
+
+type Props = Pick<
+  SectionListProps<Occurrence, PlannerSection>,
+  'sections' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
+> & {
+  readonly now: Date;
+  /** Shown in the header of the first section. */
+  readonly action?: ButtonAction;
+  /** Returns the text after a row's due time; by default, the names of its horses. */
+  readonly formatDetail?: (act: Occurrence) => string | null;
+};
+
+export function PlannedActList({
+  now,
+  action,
+  formatDetail = formatHorseNames,
+  ...listProps
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const scrollProps = useScrollProps();
+  const { completeAct } = usePlannedActActions();
+
+  return (
+    <SectionList
+      {...scrollProps}
+      {...listProps}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader
+          title={section.title}
+          tone={section.kind === 'overdue' ? 'danger' : 'neutral'}
+          action={section.key === listProps.sections[0]?.key ? action : undefined}
+        />
+      )}
+      renderItem={({ item: act, index, section }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
+          <PlannedActRow
+            act={act}
+            subtitle={[formatDue(act, now, section.kind === 'day'), formatDetail(act)]
+              .filter(Boolean)
+              .join(' · ')}
+            now={now}
+            onPress={() => navigation.navigate('PlannedActDetail', { plannedActId: act.id })}
+            onComplete={() => completeAct(act)}
+          />
+        </GroupedRow>
+      )}
+    />
+  );
+}

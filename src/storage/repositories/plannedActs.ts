@@ -1,0 +1,146 @@
+import type {
+  NextAct,
+  PlannedActDetails,
+  PlannedActHorse,
+  PlannedActWithHorses,
+} from '@/models/planner/plannedAct';
+import type { CareKind } from '@/models/records';
+import type { SqlValue } from '@/services/sqlite';
+import { groupBy } from '@/utils/collections';
+import type { Timestamp } from '@/utils/dates';
+import { compareStrings, foldText } from '@/utils/text';
+
+import type { SqlReader, Transaction } from '../database';
+import { deleteRecords, saveRecords, selectRecords } from '../records';
+
+/** Selects from `visible_planned_acts AS acts` with `clauses`, and adds each act's horses. */
+export async function selectPlannedActs(
+  reader: SqlReader,
+  clauses: string,
+  params: SqlValue[],
+): Promise<PlannedActWithHorses[]> {
+  const acts = await selectRecords(
+    reader,
+    'plannedAct',
+    `SELECT acts.* FROM visible_planned_acts AS acts ${clauses}`,
+    params,
+  );
+  const rows = await reader.getAll<PlannedActHorse & { plannedActId: string }>(
+    'SELECT * FROM planned_act_horses WHERE plannedActId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(acts.map((act) => act.id))],
+  );
+  const sortedRows = rows
+    .map((row) => ({ ...row, foldedName: foldText(row.name) }))
+    .sort((left, right) => compareStrings(left.foldedName, right.foldedName));
+  const horsesByActId = groupBy(sortedRows, (row) => row.plannedActId);
+  return acts.map((act) => ({ ...act, horses: horsesByActId.get(act.id) ?? [] }));
+}
+
+export async function getPlannedAct(
+  reader: SqlReader,
+  plannedActId: string,
+): Promise<PlannedActWithHorses | null> {
+  const [act] = await selectPlannedActs(reader, 'WHERE id = ?', [plannedActId]);
+  return act ?? null;
+}
+
+/** Returns the acts that are still planned, earliest first, for one horse or for all. */
+export async function listOpenPlannedActs(
+  reader: SqlReader,
+  { horseId }: { readonly horseId?: string },
+): Promise<PlannedActWithHorses[]> {
+  const acts = await selectPlannedActs(
+    reader,
+    "WHERE status = 'planned' AND instr(horseIds, ?) ORDER BY dueAt, id",
+    [horseId ?? ''],
+  );
+  return horseId ? filterByHorses(acts, [horseId]) : acts;
+}
+
+export interface HealthActFilter {
+  readonly horseIds: readonly string[];
+  readonly careKind: CareKind;
+}
+
+/** Returns the planned health acts of `careKind` that include any of `horseIds`, earliest first. */
+export async function listOpenHealthActs(
+  reader: SqlReader,
+  { horseIds, careKind }: HealthActFilter,
+): Promise<PlannedActWithHorses[]> {
+  const acts = await selectPlannedActs(
+    reader,
+    "WHERE status = 'planned' AND category = 'health' AND careKind = ? ORDER BY dueAt, id",
+    [careKind],
+  );
+  return filterByHorses(acts, horseIds);
+}
+
+function filterByHorses(acts: PlannedActWithHorses[], horseIds: readonly string[]): PlannedActWithHorses[] {
+  const ids = new Set(horseIds);
+  return acts.filter((act) => act.horses.some((horse) => ids.has(horse.id)));
+}
+
+/** Returns the latest `limit` done and skipped acts, for one horse or for all. */
+export function listFinishedPlannedActs(
+  reader: SqlReader,
+  { horseId, limit }: { readonly horseId?: string; readonly limit: number },
+): Promise<PlannedActWithHorses[]> {
+  return selectPlannedActs(
+    reader,
+    "WHERE status != 'planned' AND instr(horseIds, ?) ORDER BY dueAt DESC, id LIMIT ?",
+    [horseId ?? '', limit],
+  );
+}
+
+/** Returns the done and skipped acts that were due from `start` to `end`, inclusive. */
+export function listFinishedPlannedActsInRange(
+  reader: SqlReader,
+  { start, end }: { readonly start: Timestamp; readonly end: Timestamp },
+): Promise<PlannedActWithHorses[]> {
+  return selectPlannedActs(reader, "WHERE status != 'planned' AND dueAt BETWEEN ? AND ?", [start, end]);
+}
+
+/** Returns each horse's earliest planned act, by horse id. */
+export async function getNextPlannedActs(reader: SqlReader): Promise<Record<string, NextAct>> {
+  // One JSON value is read several times faster than one row per horse.
+  const row = await reader.getFirst<{ json: string }>(
+    `SELECT json_group_object(horseId, json_object('title', title, 'dueAt', dueAt)) AS json
+     FROM (
+       SELECT member.value AS horseId, title, min(dueAt) AS dueAt
+       FROM planned_acts, json_each(horseIds) AS member
+       WHERE deleted = 0 AND status = 'planned'
+       GROUP BY member.value
+     )
+     WHERE horseId NOT IN deceased_horse_ids`,
+  );
+  return JSON.parse(row?.json ?? '{}');
+}
+
+export interface PlannedActInput extends PlannedActDetails {
+  /** Absent for a new act. */
+  readonly id?: string;
+}
+
+/** Returns the act's id. An edit keeps the act's status and its hidden horses. */
+export async function savePlannedAct(
+  transaction: Transaction,
+  { id = transaction.createId(), ...details }: PlannedActInput,
+): Promise<string> {
+  const previous = await getPlannedAct(transaction, id);
+  const visibleHorseIds = new Set(previous?.horses.map((horse) => horse.id));
+  const hiddenHorseIds = previous?.horseIds.filter((horseId) => !visibleHorseIds.has(horseId)) ?? [];
+  const act = {
+    ...details,
+    id,
+    horseIds: [...new Set([...details.horseIds, ...hiddenHorseIds])],
+    status: previous?.status ?? 'planned',
+    doneCareActId: previous?.doneCareActId ?? null,
+    deleted: false,
+  };
+  await saveRecords(transaction, 'plannedAct', [act]);
+  return id;
+}
+
+export function deletePlannedAct(transaction: Transaction, plannedActId: string): Promise<void> {
+  return deleteRecords(transaction, 'plannedAct', [plannedActId]);
+}
