@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 import type { Database } from '@/storage/database';
 import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
+import { startAccountPhotos, type AccountPhotos } from './accountPhotos';
+
 /** The signed-in user's data and the background work that keeps it current. */
 export interface Account {
   readonly userId: string;
@@ -10,6 +12,7 @@ export interface Account {
   readonly database: Database;
   readonly api: AccountApi;
   readonly sync: SyncEngine;
+  readonly photos: AccountPhotos;
   /** Does the periodic background task's work, and resolves when it is finished. */
   runBackgroundWork(): Promise<void>;
   close(): Promise<void>;
@@ -37,6 +40,7 @@ export function startAccount(
     getNow: () => new Date(),
     onUnauthorized,
   });
+  const photos = startAccountPhotos(services, { phone, database, api, sync, onUnauthorized });
 
   // Any push message proves that the server is reachable, so it also ends a retry delay.
   const unsubscribeFromPush = push.onMessage(() => void sync.syncNow());
@@ -49,13 +53,16 @@ export function startAccount(
     database,
     api,
     sync,
+    photos,
     runBackgroundWork: async () => {
       await sync.requestSync();
+      await photos.requestTransfer();
     },
     close: async () => {
       unsubscribeFromPush();
       push.unregister();
       sync.stop();
+      photos.stop();
       await database.close();
     },
   };

@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { OptionSheet, type SheetOption } from '@/components/feedback/OptionSheet';
+import { Field } from '@/components/form/Field';
+import { useFormField } from '@/components/form/useFormField';
+import { usePhotoInput } from '@/hooks/photos/usePhotoInput';
+import { createThemedStyles, useTheme } from '@/theme';
+
+import { CameraModal } from './CameraModal';
+import { HorseAvatar } from '../shared/HorseAvatar';
+
+type Props = {
+  /** The key of the `photoKey`, or null, in Formik's values. */
+  readonly name: string;
+  /** Tints the drawing that stands in for a photo. */
+  readonly colour: string | null;
+};
+
+export function PortraitField({ name, colour }: Props): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { value: photoKey, setValue } = useFormField<string | null>(name);
+  const [overlay, setOverlay] = useState<'options' | 'camera' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const input = usePhotoInput(photoKey ? [photoKey] : [], (keys) => {
+    setValue(keys.at(-1) ?? null);
+    closeOverlay();
+  });
+
+  const options: SheetOption[] = [
+    { label: 'Take a photo', icon: 'camera-outline', tone: 'primary', onPress: () => setOverlay('camera') },
+    {
+      label: 'Choose from library',
+      icon: 'image-multiple-outline',
+      tone: 'primary',
+      onPress: () => input.addFromLibrary(1),
+    },
+  ];
+  if (photoKey) {
+    options.push({
+      label: 'Remove photo',
+      icon: 'trash-can-outline',
+      tone: 'danger',
+      onPress: () => setValue(null),
+    });
+  }
+
+  return (
+    <Field error={input.errorMessage ?? undefined}>
+      <Touchable
+        aria-busy={input.isBusy}
+        disabled={input.isBusy}
+        onPress={() => setOverlay('options')}
+        style={styles.button}
+      >
+        <View>
+          <HorseAvatar horse={{ colour, photoKey }} size="hero" />
+          <View style={styles.badge}>
+            {input.isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.onPrimary} />
+            ) : (
+              <Icon name="camera" size="sm" color="onPrimary" />
+            )}
+          </View>
+        </View>
+        <Text variant="labelStrong" tone="primary">
+          {photoKey ? 'Change photo' : 'Add a photo'}
+        </Text>
+      </Touchable>
+      <OptionSheet
+        isVisible={overlay === 'options'}
+        title="Photo"
+        options={options}
+        onDismiss={closeOverlay}
+      />
+      {overlay === 'camera' && (
+        <CameraModal
+          title="Portrait"
+          hint="Keep the head in the middle"
+          input={input}
+          remainingCount={1}
+          onClose={closeOverlay}
+        />
+      )}
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xxs,
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: sizes.borderStrong,
+    borderColor: colors.background,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+}));

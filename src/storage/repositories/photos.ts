@@ -1,0 +1,130 @@
+import type { PhotoState, UploadState } from '@/models/photo';
+import type { Timestamp } from '@/utils/dates';
+
+import type { SqlReader, Transaction } from '../database';
+
+export interface PendingUpload {
+  readonly key: string;
+  readonly uploadState: UploadState;
+  /** Consecutive failed uploads. */
+  readonly failureCount: number;
+  readonly retryAt: Timestamp | null;
+}
+
+type KeyRow = { readonly key: string };
+
+// The drafts of a form that is waiting for the photo picker are still in use.
+const IS_UNUSED_DRAFT = `isDraft AND photos.key NOT IN (
+  SELECT value FROM form_snapshots CROSS JOIN json_each(snapshot, '$.photoKeys'))`;
+
+export async function addDraftPhoto(transaction: Transaction, key: string): Promise<void> {
+  await transaction.run(null, "INSERT INTO photos (key, uploadState, isDraft) VALUES (?, 'pending', 1)", [
+    key,
+  ]);
+}
+
+export async function addDownloadedPhoto(transaction: Transaction, key: string): Promise<void> {
+  await transaction.run('photo', "INSERT OR REPLACE INTO photos (key, uploadState) VALUES (?, 'done')", [
+    key,
+  ]);
+}
+
+export async function listPhotoKeys(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.getAll<KeyRow>('SELECT key FROM photos');
+  return rows.map((row) => row.key);
+}
+
+/** Returns one state for each of `keys`, in their order. */
+export async function getPhotoStates(reader: SqlReader, keys: readonly string[]): Promise<PhotoState[]> {
+  const rows = await reader.getAll<{ uploadState: UploadState | null }>(
+    `SELECT photos.uploadState FROM json_each(?) AS requested
+     LEFT JOIN photos ON photos.key = requested.value
+     ORDER BY requested.key`,
+    [JSON.stringify(keys)],
+  );
+  return rows.map((row) => row.uploadState ?? 'absent');
+}
+
+/** Returns the photos that a stored record references and that the server lacks, oldest first. */
+export function listPendingUploads(reader: SqlReader): Promise<PendingUpload[]> {
+  return reader.getAll(
+    `SELECT key, uploadState, failureCount, retryAt FROM photos
+     WHERE uploadState != 'done' AND key IN (SELECT key FROM photo_references)
+     ORDER BY rowid`,
+  );
+}
+
+export async function countPendingPhotos(reader: SqlReader): Promise<number> {
+  return (await listPendingUploads(reader)).length;
+}
+
+/** Returns the keys that a visible record references and whose file is not on this device. */
+export async function listAbsentPhotoKeys(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.getAll<KeyRow>(
+    'SELECT DISTINCT key FROM photo_references WHERE key NOT IN (SELECT key FROM photos) AND isVisible',
+  );
+  return rows.map((row) => row.key);
+}
+
+export async function setUploadState(
+  transaction: Transaction,
+  key: string,
+  uploadState: Exclude<UploadState, 'failed'>,
+): Promise<void> {
+  await transaction.run('photo', 'UPDATE photos SET uploadState = ? WHERE key = ?', [uploadState, key]);
+}
+
+export async function recordUploadFailure(
+  transaction: Transaction,
+  key: string,
+  retryDelayMs: number,
+): Promise<void> {
+  await transaction.run(
+    'photo',
+    "UPDATE photos SET uploadState = 'failed', failureCount = failureCount + 1, retryAt = ? WHERE key = ?",
+    [new Date(transaction.now.getTime() + retryDelayMs).toISOString(), key],
+  );
+}
+
+/** Makes every photo in `uploadState` pending again. */
+export async function resetUploads(
+  transaction: Transaction,
+  uploadState: 'uploading' | 'failed',
+): Promise<void> {
+  await transaction.run('photo', "UPDATE photos SET uploadState = 'pending' WHERE uploadState = ?", [
+    uploadState,
+  ]);
+}
+
+export async function deletePhotos(transaction: Transaction, keys: readonly string[]): Promise<void> {
+  await transaction.run('photo', 'DELETE FROM photos WHERE key IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(keys),
+  ]);
+}
+
+/** Deletes the unused drafts among `keys` and returns their keys. */
+export async function deleteDraftPhotos(
+  transaction: Transaction,
+  keys: readonly string[],
+): Promise<string[]> {
+  const rows = await transaction.getAll<KeyRow>(
+    `SELECT key FROM photos WHERE key IN (SELECT value FROM json_each(?)) AND ${IS_UNUSED_DRAFT}`,
+    [JSON.stringify(keys)],
+  );
+  const draftKeys = rows.map((row) => row.key);
+  await deletePhotos(transaction, draftKeys);
+  return draftKeys;
+}
+
+/**
+ * Deletes unused drafts, and uploaded photos that no visible record references. A photo that was
+ * saved and never uploaded stays: it is the only copy, and another device's edit can restore its record.
+ */
+export async function deleteUnusedPhotos(transaction: Transaction): Promise<void> {
+  await transaction.run(
+    'photo',
+    `DELETE FROM photos
+     WHERE (${IS_UNUSED_DRAFT})
+        OR (uploadState = 'done' AND key NOT IN (SELECT key FROM photo_references WHERE isVisible))`,
+  );
+}
