@@ -14,3 +14,9 @@ export const placeFormSchema = z.object({
 
 export type PlaceFormValues = z.input<typeof placeFormSchema>;
 export type PlaceDetails = z.output<typeof placeFormSchema>;
+
+/** What decides whether a place can be archived or deleted. */
+export interface PlaceUsage {
+  readonly presentHorseIds: string[];
+  readonly hasMovements: boolean;
+}

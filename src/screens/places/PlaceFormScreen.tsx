@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { ChipsField } from '@/components/form/ChipsField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { usePlaceForm } from '@/hooks/usePlaceForm';
+import { usePlaceForm } from '@/hooks/places/usePlaceForm';
 import { PLACE_TYPE_LABELS } from '@/models/labels';
 import { PLACE_TYPES, type Place } from '@/models/records';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 import { useGetPlaceQuery } from '@/store/placesApi';
 
+import { PlaceRemovalActions } from './PlaceRemovalActions';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
 
@@ -33,8 +34,13 @@ export function PlaceFormScreen({ route }: ScreenProps<'PlaceForm'>): ReactEleme
 }
 
 function PlaceForm({ place }: { readonly place?: Place }): ReactElement {
-  const navigation = useNavigation();
-  const { formProps } = usePlaceForm(place, () => navigation.goBack());
+  const navigation = useNavigation<StackNavigation>();
+  const { formProps, skipDiscardPrompt } = usePlaceForm(place, () => navigation.goBack());
+
+  function leaveDeletedPlace(): void {
+    skipDiscardPrompt();
+    navigation.popToTop();
+  }
 
   return (
     <FormScreen {...formProps} title={place ? 'Edit place' : 'New place'} submitLabel="Save place">
@@ -56,6 +62,7 @@ function PlaceForm({ place }: { readonly place?: Place }): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
+      {place && <PlaceRemovalActions place={place} onDeleted={leaveDeletedPlace} />}
     </FormScreen>
   );
 }

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useScrollProps } from '@/components/layout/useScrollProps';
+import { ListRow } from '@/components/list/ListRow';
 import { useListHorsesQuery } from '@/store/horsesApi';
 import { useListPlacesQuery } from '@/store/placesApi';
 import { combineQueries } from '@/store/queryResult';
 
-import { PlaceCard } from './PlaceCard';
+import { PlaceList } from './PlaceList';
 import { QueryBoundary } from '../shared/QueryBoundary';
 import { TabScreen } from '../shared/TabScreen';
 
 export function PlacesScreen(): ReactElement {
   const navigation = useNavigation();
-  const scrollProps = useScrollProps();
   const query = combineQueries({ places: useListPlacesQuery(), horses: useListHorsesQuery() });
   const addAction = {
     label: 'Add a place',
@@ -38,20 +37,37 @@ export function PlacesScreen(): ReactElement {
               action={addAction}
             />
           ) : (
-            <FlatList
-              {...scrollProps}
-              data={places}
-              renderItem={({ item: place }) => (
-                <PlaceCard
-                  place={place}
-                  presentHorses={horses.filter((horse) => horse.currentPlaceId === place.id)}
-                  onPress={() => navigation.navigate('PlaceForm', { placeId: place.id })}
+            <PlaceList
+              places={places.filter((place) => !place.archived)}
+              horses={horses}
+              emptyState={
+                <EmptyState
+                  isCompact
+                  illustration="places"
+                  title="Every place is archived"
+                  message="Add a place or restore one to record entries."
                 />
-              )}
+              }
+              footer={<ArchivedPlacesRow placeCount={places.filter((place) => place.archived).length} />}
             />
           )
         }
       </QueryBoundary>
     </TabScreen>
+  );
+}
+
+function ArchivedPlacesRow({ placeCount }: { readonly placeCount: number }): ReactElement | null {
+  const navigation = useNavigation();
+  if (placeCount === 0) return null;
+  return (
+    <ListRow
+      title={`Archived places (${placeCount})`}
+      titleVariant="body"
+      titleTone="neutral"
+      leading={<Icon name="archive-outline" size="md" tone="neutral" />}
+      hasChevron
+      onPress={() => navigation.navigate('ArchivedPlaces')}
+    />
   );
 }

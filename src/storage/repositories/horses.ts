@@ -1,4 +1,5 @@
 import type { HorseSummary, HorseWithStatus } from '@/models/horse';
+import type { Horse } from '@/models/records';
 import { compareStrings, foldText } from '@/utils/text';
 
 import type { SqlReader } from '../database';
@@ -21,4 +22,15 @@ export async function listHorses(reader: SqlReader): Promise<HorseSummary[]> {
 export async function getHorse(reader: SqlReader, horseId: string): Promise<HorseWithStatus | null> {
   const row = await reader.getFirst<HorseRow>('SELECT * FROM visible_horses WHERE id = ?', [horseId]);
   return row && { ...row, isDeceased: row.isDeceased === 1, deleted: false };
+}
+
+/** Returns a horse other than `horse` that has its microchip. */
+export function findHorseWithSameMicrochip(
+  reader: SqlReader,
+  horse: Pick<Horse, 'id' | 'microchip'>,
+): Promise<Pick<Horse, 'id' | 'name'> | null> {
+  return reader.getFirst(
+    'SELECT id, name FROM horses WHERE microchip = ? AND id <> ? AND deleted = 0 LIMIT 1',
+    [horse.microchip, horse.id],
+  );
 }

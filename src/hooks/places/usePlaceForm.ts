@@ -2,8 +2,8 @@ import { placeFormSchema, type PlaceDetails, type PlaceFormValues } from '@/mode
 import type { Place } from '@/models/records';
 import { useSavePlaceMutation } from '@/store/placesApi';
 
-import { useFeedback } from './useFeedback';
-import { useScreenForm, type ScreenForm } from './useScreenForm';
+import { useFeedback } from '../useFeedback';
+import { useScreenForm, type ScreenForm } from '../useScreenForm';
 
 export function usePlaceForm(
   place: Place | undefined,

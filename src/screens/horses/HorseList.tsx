@@ -1,0 +1,89 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, Keyboard } from 'react-native';
+
+import { ChipGroup } from '@/components/ChipGroup';
+import { SearchBar } from '@/components/SearchBar';
+import { Column } from '@/components/layout/Column';
+import { useScrollProps } from '@/components/layout/useScrollProps';
+import { GroupedRow } from '@/components/list/GroupedRow';
+import { useHorseList } from '@/hooks/horses/useHorseList';
+import type { HorseSummary } from '@/models/horse';
+import type { Place } from '@/models/records';
+import { findMicrochipDuplicates } from '@/selectors/duplicateMicrochips';
+import { createThemedStyles } from '@/theme';
+
+import { HorseListEmptyState } from './HorseListEmptyState';
+import { HorseListItem } from './HorseListItem';
+
+// A keystroke can replace every mounted row, so few are mounted beyond the visible ones.
+const RENDER_WINDOW_PROPS = { initialNumToRender: 8, maxToRenderPerBatch: 8, windowSize: 3 } as const;
+
+type Props = {
+  readonly horses: readonly HorseSummary[];
+  readonly places: readonly Place[];
+};
+
+export function HorseList({ horses, places }: Props): ReactElement {
+  const styles = useStyles();
+  const scrollProps = useScrollProps();
+  const listRef = useRef<FlatList<HorseSummary>>(null);
+  const { searchText, setSearchText, filter, setFilter, filterOptions, searchMatches, listedHorses } =
+    useHorseList(horses, places);
+  const flaggedHorseIds = useMemo(
+    () => new Set(findMicrochipDuplicates(horses).map(({ id }) => id)),
+    [horses],
+  );
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText, filter]);
+
+  return (
+    <>
+      <Column gap="sm" style={styles.controls}>
+        <SearchBar
+          label="Search horses"
+          placeholder="Name, ID number or microchip"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <ChipGroup
+          isScrollable
+          label="Filter horses"
+          options={filterOptions}
+          value={filter}
+          onChange={setFilter}
+        />
+      </Column>
+      <FlatList
+        {...scrollProps}
+        {...RENDER_WINDOW_PROPS}
+        ref={listRef}
+        data={listedHorses}
+        onScrollBeginDrag={Keyboard.dismiss}
+        ListEmptyComponent={
+          <HorseListEmptyState
+            isSearching={searchText.trim() !== ''}
+            searchMatches={searchMatches}
+            onChangeFilter={setFilter}
+          />
+        }
+        renderItem={({ item: horse, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === listedHorses.length - 1}>
+            <HorseListItem
+              horse={horse}
+              placeName={places.find(({ id }) => id === horse.currentPlaceId)?.name}
+              needsReview={flaggedHorseIds.has(horse.id)}
+            />
+          </GroupedRow>
+        )}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  controls: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { IconText } from '@/components/IconText';
+import { ListRow } from '@/components/list/ListRow';
+import type { HorseSummary } from '@/models/horse';
+import { MOVEMENT_TYPE_LABELS } from '@/models/labels';
+
+import { getHorseStatusIcon } from './horseStatusIcon';
+import { HorseAvatar } from '../shared/HorseAvatar';
+import { MOVEMENT_ICONS } from '../shared/recordIcons';
+
+type Props = {
+  readonly horse: HorseSummary;
+  /** Undefined when the horse is at no place. */
+  readonly placeName: string | undefined;
+  readonly needsReview: boolean;
+};
+
+export const HorseListItem = memo(function HorseListItem({
+  horse,
+  placeName,
+  needsReview,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const mode = horse.currentPlaceId ? 'exit' : 'entry';
+  const movementButton = (
+    <Button
+      {...MOVEMENT_ICONS[mode]}
+      label={MOVEMENT_TYPE_LABELS[mode]}
+      aria-label={`Record ${mode} for ${horse.name}`}
+      variant="tonal"
+      size="small"
+      onPress={() => navigation.navigate('MovementForm', { horseIds: [horse.id], mode })}
+    />
+  );
+
+  return (
+    <ListRow
+      title={horse.name}
+      titleVariant="name"
+      leading={<HorseAvatar horse={horse} size="large" />}
+      action={horse.isDeceased ? null : movementButton}
+      onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}
+    >
+      <IconText {...getHorseStatusIcon(horse)} numberOfLines={1}>
+        {horse.isDeceased ? 'Deceased' : (placeName ?? 'Not present')}
+      </IconText>
+      {needsReview && (
+        <IconText icon="alert" tone="danger">
+          Needs review
+        </IconText>
+      )}
+    </ListRow>
+  );
+});

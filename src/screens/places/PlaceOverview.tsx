@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { DetailHeader } from '@/components/layout/DetailHeader';
+import { usePlaceActions } from '@/hooks/places/usePlaceActions';
+import { PLACE_TYPE_LABELS } from '@/models/labels';
+import type { Place } from '@/models/records';
+
+import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
+
+const TILE_SIZE = 72;
+
+/** The blocks above the tabs of Place detail. */
+export function PlaceOverview({ place }: { readonly place: Place }): ReactElement {
+  const { restorePlace } = usePlaceActions(place);
+  return (
+    <>
+      <DetailHeader
+        leading={<IconTile {...PLACE_TYPE_ICONS[place.type]} shape="squircle" size={TILE_SIZE} />}
+        title={place.name}
+        subtitle={[PLACE_TYPE_LABELS[place.type], place.address].filter(Boolean).join(' · ')}
+      >
+        {place.placeCode ? (
+          <Text selectable variant="caption" tone="neutral">
+            {`Place identifier ${place.placeCode}`}
+          </Text>
+        ) : null}
+      </DetailHeader>
+      {place.archived && (
+        <Banner
+          tone="accent"
+          icon="archive-outline"
+          title="Archived"
+          body="This place stays in the register and takes no entries."
+          actions={[{ label: 'Restore place', onPress: restorePlace }]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SectionHeader } from '@/components/SectionHeader';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { CheckboxRow } from '@/components/list/CheckboxRow';
+import { GroupedRow } from '@/components/list/GroupedRow';
+import type { HorseSelection } from '@/hooks/places/useHorseSelection';
+import type { HorseSummary } from '@/models/horse';
+import type { Place } from '@/models/records';
+import { formatRelativeDayInSentence } from '@/utils/dateFormat';
+
+import { HorseAvatar } from '../shared/HorseAvatar';
+
+type Props = {
+  readonly place: Place;
+  readonly horses: readonly HorseSummary[];
+  readonly selection: HorseSelection;
+  readonly onRecordEntry: () => void;
+};
+
+export function PresentHorseList({ place, horses, selection, onRecordEntry }: Props): ReactElement {
+  const { selectedIds, isSelected, setSelected } = selection;
+  const areAllSelected = selectedIds.length === horses.length;
+  const toggleAllAction = {
+    label: areAllSelected ? 'Select none' : 'Select all',
+    onPress: () =>
+      setSelected(
+        horses.map(({ id }) => id),
+        !areAllSelected,
+      ),
+  };
+
+  if (horses.length === 0) return <EmptyPlaceState place={place} onRecordEntry={onRecordEntry} />;
+  return (
+    <FlatList
+      data={horses}
+      ListHeaderComponent={
+        <SectionHeader title={`${selectedIds.length} selected`} action={toggleAllAction} />
+      }
+      renderItem={({ item: horse, index }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === horses.length - 1}>
+          <CheckboxRow
+            title={horse.name}
+            titleVariant="name"
+            subtitle={horse.lastMovementAt && `Since ${formatRelativeDayInSentence(horse.lastMovementAt)}`}
+            leading={<HorseAvatar horse={horse} />}
+            isChecked={isSelected(horse.id)}
+            onChange={(isChecked) => setSelected([horse.id], isChecked)}
+          />
+        </GroupedRow>
+      )}
+    />
+  );
+}
+
+function EmptyPlaceState({ place, onRecordEntry }: Pick<Props, 'place' | 'onRecordEntry'>): ReactElement {
+  const navigation = useNavigation();
+  const stateProps = { isCompact: true, illustration: 'places', title: 'No horses present' } as const;
+
+  if (place.archived) return <EmptyState {...stateProps} message="Restore this place to record entries." />;
+  return (
+    <EmptyState
+      {...stateProps}
+      message="Record an entry when horses arrive here."
+      action={{ label: 'Record entry', icon: 'login', onPress: onRecordEntry }}
+    >
+      <Button
+        label="Add a new horse here"
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate('HorseForm', { placeId: place.id })}
+      />
+    </EmptyState>
+  );
+}
