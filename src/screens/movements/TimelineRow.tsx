@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { IconText } from '@/components/IconText';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { TimelineItem } from '@/selectors/movementTimeline';
+import { createThemedStyles } from '@/theme';
+
+import { MOVEMENT_ICONS } from '../shared/recordIcons';
+
+const ICON_SIZE = 36;
+const CONNECTOR_WIDTH = 3;
+
+type Props = {
+  readonly item: TimelineItem;
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+  readonly onPress: () => void;
+};
+
+/** Consecutive rows form one card without dividers, and a line joins the two ends of each stay. */
+export function TimelineRow({ item, isFirst, isLast, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={[isFirst ? styles.first : styles.joinedAbove, isLast ? styles.last : styles.joinedBelow]}>
+      <Touchable accessibilityHint="Opens this movement for editing" onPress={onPress} style={styles.row}>
+        <View style={styles.iconColumn}>
+          {item.isStayComplete && <View style={[styles.connector, styles[`${item.type}Connector`]]} />}
+          <IconTile {...MOVEMENT_ICONS[item.type]} size={ICON_SIZE} />
+        </View>
+        <View style={styles.lines}>
+          <View style={styles.heading}>
+            <Text variant="bodyStrong" style={styles.title}>
+              {item.title}
+            </Text>
+            <TimelineBadge item={item} />
+          </View>
+          <Text variant="caption" tone="neutral">
+            {item.subtitle}
+          </Text>
+          {item.counterpartText ? (
+            <Text variant="caption" tone="neutral">
+              {item.counterpartText}
+            </Text>
+          ) : null}
+          {item.note ? (
+            <IconText icon="note-text-outline" numberOfLines={3}>
+              {item.note}
+            </IconText>
+          ) : null}
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+function TimelineBadge({ item }: Pick<Props, 'item'>): ReactElement | null {
+  if (item.needsReview) return <Badge label="Needs review" tone="danger" icon="alert-circle" />;
+  if (!item.stayLength) return null;
+  return <Badge label={item.stayLength} tone={item.type === 'entry' ? 'primary' : 'neutral'} />;
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  first: { paddingTop: spacing.iconGap },
+  last: { paddingBottom: spacing.iconGap },
+  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBelow: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.card },
+  iconColumn: { paddingVertical: spacing.sm },
+  connector: {
+    position: 'absolute',
+    left: (ICON_SIZE - CONNECTOR_WIDTH) / 2,
+    width: CONNECTOR_WIDTH,
+    backgroundColor: colors.primaryTint,
+  },
+  entryConnector: { top: 0, height: ICON_SIZE },
+  exitConnector: { top: ICON_SIZE, bottom: 0 },
+  lines: { flex: 1, paddingVertical: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { maxWidth: '100%' },
+}));
