@@ -23,6 +23,14 @@ export type HorseSummary = Pick<
     readonly foldedName: string;
   };
 
+/** The records that are hidden when a horse is deleted. Those shared with another horse stay. */
+export interface HorseRecordCounts {
+  readonly movementCount: number;
+  readonly careActCount: number;
+  readonly prescriptionCount: number;
+  readonly plannedActCount: number;
+}
+
 /** Removes the separators that people type or paste within a microchip or an ID number. */
 export function stripSeparators(identifier: string): string {
   return identifier.replace(/[\s.\-‐‑–/]/g, '');

@@ -1,7 +1,8 @@
-import type { HorseStatus, HorseWithStatus } from '@/models/horse';
+import type { HorseRecordCounts, HorseStatus, HorseWithStatus } from '@/models/horse';
 import { HORSE_SEX_LABELS } from '@/models/labels';
 import type { Place } from '@/models/records';
 import { formatAge, formatDate, formatRelativeDayInSentence } from '@/utils/dateFormat';
+import { formatCount, formatNameList } from '@/utils/text';
 
 /** Returns, for example, "Gelding · 9 years · Selle Français · Bay". A deceased horse's age stops at its death. */
 export function describeHorse(horse: HorseWithStatus, now: Date): string {
@@ -16,4 +17,23 @@ export function describePresence(status: HorseStatus, places: readonly Place[], 
   if (status.isDeceased) return `Deceased · ${formatDate(status.lastMovementAt)}`;
   const placeName = places.find(({ id }) => id === status.currentPlaceId)?.name;
   return `${placeName ?? 'Not present'} since ${formatRelativeDayInSentence(status.lastMovementAt, now)}`;
+}
+
+/** Returns the message of the dialog that confirms a horse's deletion. */
+export function describeHorseDeletion(status: HorseStatus, counts: HorseRecordCounts): string {
+  const recordTexts = Object.entries({
+    movement: counts.movementCount,
+    'care record': counts.careActCount,
+    prescription: counts.prescriptionCount,
+    'planned act': counts.plannedActCount,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  if (recordTexts.length === 0) return 'No other record is removed with this horse. This cannot be undone.';
+
+  const loss = `This also removes ${formatNameList(recordTexts, recordTexts.length)}, and cannot be undone.`;
+  const advice = status.currentPlaceId
+    ? 'If the horse was sold or has left, use Record exit instead.'
+    : 'A horse that was sold or has died should stay in yours.';
+  return `${loss}\n\nRegisters must be kept for years. ${advice}`;
 }

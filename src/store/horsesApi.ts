@@ -1,15 +1,34 @@
-import { findHorseWithSameMicrochip, getHorse, listHorses } from '@/storage/repositories/horses';
+import {
+  countHorseRecords,
+  deleteHorse,
+  findHorseWithSameMicrochip,
+  getHorse,
+  listHorses,
+  saveHorse,
+} from '@/storage/repositories/horses';
 
-import { createReadFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
 
-export const { useListHorsesQuery, useGetHorseQuery, useFindHorseWithSameMicrochipQuery } =
-  databaseApi.injectEndpoints({
-    endpoints: (build) => ({
-      listHorses: build.query({ queryFn: createReadFn(listHorses), providesTags: REGISTER_TAGS }),
-      getHorse: build.query({ queryFn: createReadFn(getHorse), providesTags: REGISTER_TAGS }),
-      findHorseWithSameMicrochip: build.query({
-        queryFn: createReadFn(findHorseWithSameMicrochip),
-        providesTags: ['horse'],
-      }),
+export const {
+  useListHorsesQuery,
+  useGetHorseQuery,
+  useFindHorseWithSameMicrochipQuery,
+  useLazyCountHorseRecordsQuery,
+  useSaveHorseMutation,
+  useDeleteHorseMutation,
+} = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listHorses: build.query({ queryFn: createReadFn(listHorses), providesTags: REGISTER_TAGS }),
+    getHorse: build.query({ queryFn: createReadFn(getHorse), providesTags: REGISTER_TAGS }),
+    findHorseWithSameMicrochip: build.query({
+      queryFn: createReadFn(findHorseWithSameMicrochip),
+      providesTags: ['horse'],
     }),
-  });
+    countHorseRecords: build.query({
+      queryFn: createReadFn(countHorseRecords),
+      providesTags: [...REGISTER_TAGS, 'careAct', 'prescription', 'plannedAct'],
+    }),
+    saveHorse: build.mutation({ queryFn: createWriteFn(saveHorse) }),
+    deleteHorse: build.mutation({ queryFn: createWriteFn(deleteHorse) }),
+  }),
+});

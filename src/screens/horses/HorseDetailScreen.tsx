@@ -5,18 +5,19 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useGetHorseQuery } from '@/store/horsesApi';
 
 import { HorseOverview } from './HorseOverview';
+import { MovementsTab } from '../movements/MovementsTab';
+import { PlanTab } from '../planner/PlanTab';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 import { TabbedDetailScreen } from '../shared/TabbedDetailScreen';
 
-const TAB_OPTIONS = [
-  { value: 'movements', label: 'Movements' },
-  { value: 'care', label: 'Care' },
-  { value: 'plan', label: 'Plan' },
-  { value: 'prescriptions', label: 'Prescriptions' },
+const TABS = [
+  { value: 'movements', label: 'Movements', TabList: MovementsTab },
+  { value: 'plan', label: 'Plan', TabList: PlanTab },
 ] as const;
 
 export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetail'>): ReactElement {
-  const { horseId, tab = 'movements' } = route.params;
+  const { horseId, tab } = route.params;
+  const { value: selectedTab, TabList } = TABS.find(({ value }) => value === tab) ?? TABS[0];
   const query = useGetHorseQuery(horseId);
 
   return (
@@ -35,12 +36,12 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetai
           summary={<HorseOverview horse={horse} />}
           tabs={{
             label: 'Records',
-            options: TAB_OPTIONS,
-            value: tab,
+            options: TABS,
+            value: selectedTab,
             onChange: (nextTab) => navigation.setParams({ tab: nextTab }),
           }}
         >
-          {(listHeader) => listHeader}
+          {(listHeader) => <TabList horse={horse} header={listHeader} />}
         </TabbedDetailScreen>
       )}
     </ScreenQueryBoundary>

@@ -8,7 +8,9 @@ import { Column } from '@/components/layout/Column';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { GroupedRow } from '@/components/list/GroupedRow';
 import { useHorseList } from '@/hooks/horses/useHorseList';
+import { useNow } from '@/hooks/useNow';
 import type { HorseSummary } from '@/models/horse';
+import type { NextAct } from '@/models/planner/plannedAct';
 import type { Place } from '@/models/records';
 import { findMicrochipDuplicates } from '@/selectors/duplicateMicrochips';
 import { createThemedStyles } from '@/theme';
@@ -22,17 +24,20 @@ const RENDER_WINDOW_PROPS = { initialNumToRender: 8, maxToRenderPerBatch: 8, win
 type Props = {
   readonly horses: readonly HorseSummary[];
   readonly places: readonly Place[];
+  readonly conflictedHorseIds: readonly string[];
+  readonly nextActsByHorseId: Readonly<Record<string, NextAct>>;
 };
 
-export function HorseList({ horses, places }: Props): ReactElement {
+export function HorseList({ horses, places, conflictedHorseIds, nextActsByHorseId }: Props): ReactElement {
   const styles = useStyles();
   const scrollProps = useScrollProps();
+  const now = useNow();
   const listRef = useRef<FlatList<HorseSummary>>(null);
   const { searchText, setSearchText, filter, setFilter, filterOptions, searchMatches, listedHorses } =
     useHorseList(horses, places);
   const flaggedHorseIds = useMemo(
-    () => new Set(findMicrochipDuplicates(horses).map(({ id }) => id)),
-    [horses],
+    () => new Set([...conflictedHorseIds, ...findMicrochipDuplicates(horses).map(({ id }) => id)]),
+    [conflictedHorseIds, horses],
   );
 
   useScrollToTop(listRef);
@@ -75,6 +80,8 @@ export function HorseList({ horses, places }: Props): ReactElement {
             <HorseListItem
               horse={horse}
               placeName={places.find(({ id }) => id === horse.currentPlaceId)?.name}
+              nextAct={nextActsByHorseId[horse.id]}
+              now={now}
               needsReview={flaggedHorseIds.has(horse.id)}
             />
           </GroupedRow>

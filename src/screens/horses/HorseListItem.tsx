@@ -6,8 +6,10 @@ import { IconText } from '@/components/IconText';
 import { ListRow } from '@/components/list/ListRow';
 import type { HorseSummary } from '@/models/horse';
 import { MOVEMENT_TYPE_LABELS } from '@/models/labels';
+import type { NextAct } from '@/models/planner/plannedAct';
 
 import { getHorseStatusIcon } from './horseStatusIcon';
+import { NextActLine } from '../planner/NextActLine';
 import { HorseAvatar } from '../shared/HorseAvatar';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
@@ -15,12 +17,16 @@ type Props = {
   readonly horse: HorseSummary;
   /** Undefined when the horse is at no place. */
   readonly placeName: string | undefined;
+  readonly nextAct: NextAct | undefined;
+  readonly now: Date;
   readonly needsReview: boolean;
 };
 
 export const HorseListItem = memo(function HorseListItem({
   horse,
   placeName,
+  nextAct,
+  now,
   needsReview,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -47,6 +53,7 @@ export const HorseListItem = memo(function HorseListItem({
       <IconText {...getHorseStatusIcon(horse)} numberOfLines={1}>
         {horse.isDeceased ? 'Deceased' : (placeName ?? 'Not present')}
       </IconText>
+      {!horse.isDeceased && <NextActLine act={nextAct} now={now} />}
       {needsReview && (
         <IconText icon="alert" tone="danger">
           Needs review

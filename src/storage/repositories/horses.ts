@@ -1,8 +1,13 @@
-import type { HorseSummary, HorseWithStatus } from '@/models/horse';
+import type { HorseRecordCounts, HorseSummary, HorseWithStatus } from '@/models/horse';
+import { validateBirthDate, type HorseInput } from '@/models/horseForm';
 import type { Horse } from '@/models/records';
+import { ValidationError } from '@/models/validation';
+import type { DateString, Timestamp } from '@/utils/dates';
 import { compareStrings, foldText } from '@/utils/text';
 
-import type { SqlReader } from '../database';
+import type { SqlReader, Transaction } from '../database';
+import { deleteRecords, saveRecords } from '../records';
+import { recordMovements } from './movements';
 
 type HorseSummaryRow = Omit<HorseSummary, 'isDeceased' | 'foldedName'> & { readonly isDeceased: number };
 type HorseRow = Omit<HorseWithStatus, 'isDeceased' | 'deleted'> & { readonly isDeceased: number };
@@ -33,4 +38,76 @@ export function findHorseWithSameMicrochip(
     'SELECT id, name FROM horses WHERE microchip = ? AND id <> ? AND deleted = 0 LIMIT 1',
     [horse.microchip, horse.id],
   );
+}
+
+async function assertMicrochipIsUnique(
+  reader: SqlReader,
+  horse: Pick<Horse, 'id' | 'microchip'>,
+): Promise<void> {
+  const otherHorse = await findHorseWithSameMicrochip(reader, horse);
+  if (otherHorse) throw new ValidationError('microchip', `${otherHorse.name} already has this microchip.`);
+}
+
+async function assertBirthDateIsValid(
+  transaction: Transaction,
+  horseId: string,
+  birthDate: DateString,
+): Promise<void> {
+  const firstMovement = await transaction.getFirst<{ at: Timestamp }>(
+    'SELECT at FROM visible_movements WHERE horseId = ? ORDER BY at LIMIT 1',
+    [horseId],
+  );
+  const message = validateBirthDate(birthDate, firstMovement?.at, transaction.now);
+  if (message) throw new ValidationError('birthDate', message);
+}
+
+/** Returns the horse's id. */
+export async function saveHorse(
+  transaction: Transaction,
+  { id = transaction.createId(), details, firstEntry }: HorseInput,
+): Promise<string> {
+  const { microchip, birthDate } = details;
+  const previous = await getHorse(transaction, id);
+  // Only changed values are checked, so that a conflict left by sync does not block other edits.
+  if (microchip !== previous?.microchip) await assertMicrochipIsUnique(transaction, { id, microchip });
+  if (birthDate && birthDate !== previous?.birthDate)
+    await assertBirthDateIsValid(transaction, id, birthDate);
+
+  await saveRecords(transaction, 'horse', [{ ...details, id, deleted: false }]);
+  if (firstEntry) await recordMovements(transaction, { ...firstEntry, mode: 'entry', horseIds: [id] });
+  return id;
+}
+
+async function countRows(reader: SqlReader, source: string, horseId: string): Promise<number> {
+  const row = await reader.getFirst<{ rowCount: number }>(`SELECT count(*) AS rowCount FROM ${source}`, [
+    horseId,
+  ]);
+  return row?.rowCount ?? 0;
+}
+
+export async function countHorseRecords(reader: SqlReader, horseId: string): Promise<HorseRecordCounts> {
+  const hasNoOtherHorse = `instr(horseIds, ?1) AND NOT EXISTS (
+    SELECT 1 FROM json_each(horseIds) AS member
+    CROSS JOIN horses ON horses.id = member.value AND horses.deleted = 0
+    WHERE member.value <> ?1
+  )`;
+  return {
+    movementCount: await countRows(reader, 'visible_movements WHERE horseId = ?', horseId),
+    careActCount: await countRows(reader, 'visible_care_acts WHERE horseId = ?', horseId),
+    prescriptionCount: await countRows(
+      reader,
+      `prescriptions WHERE deleted = 0 AND ${hasNoOtherHorse}`,
+      horseId,
+    ),
+    plannedActCount: await countRows(
+      reader,
+      `planned_acts WHERE deleted = 0 AND ${hasNoOtherHorse}`,
+      horseId,
+    ),
+  };
+}
+
+/** The views hide the horse's records, which therefore return if a later edit on another device wins. */
+export function deleteHorse(transaction: Transaction, horseId: string): Promise<void> {
+  return deleteRecords(transaction, 'horse', [horseId]);
 }

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useDeleteHorse } from '@/hooks/horses/useDeleteHorse';
+import { useHorseForm } from '@/hooks/horses/useHorseForm';
+import type { HorseWithStatus } from '@/models/horse';
+import type { ScreenProps, StackNavigation } from '@/navigation/routes';
+import { useGetHorseQuery } from '@/store/horsesApi';
+
+import { FirstEntryFields } from './FirstEntryFields';
+import { HorseDetailFields } from './HorseDetailFields';
+import { PortraitField } from '../photos/PortraitField';
+import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
+
+export function HorseFormScreen({ route }: ScreenProps<'HorseForm'>): ReactElement {
+  const { horseId, placeId } = route.params ?? {};
+  const query = useGetHorseQuery(horseId ?? skipToken);
+
+  if (!horseId) return <NewHorseForm placeId={placeId} />;
+  return (
+    <ScreenQueryBoundary query={query} recordName="horse">
+      {(horse) => <EditHorseForm horse={horse} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+function NewHorseForm({ placeId }: { readonly placeId?: string }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { formProps, saveAndAddAnother, resetCount } = useHorseForm({
+    placeId,
+    onSaved: (horseId) => navigation.replace('HorseDetail', { horseId }),
+  });
+  const { isSubmitting, values } = formProps.formik;
+
+  return (
+    <FormScreen
+      {...formProps}
+      title="New horse"
+      submitLabel="Save"
+      secondaryButton={
+        <Button
+          label="Save and add another"
+          variant="tonal"
+          isDisabled={isSubmitting}
+          onPress={saveAndAddAnother}
+        />
+      }
+    >
+      <PortraitField name="photoKey" colour={values.colour} />
+      {/* Remounting the fields focuses Name again for the next horse. */}
+      <HorseDetailFields key={resetCount} shouldFocusName />
+      <FirstEntryFields />
+    </FormScreen>
+  );
+}
+
+function EditHorseForm({ horse }: { readonly horse: HorseWithStatus }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { formProps, skipDiscardPrompt } = useHorseForm({ horse, onSaved: () => navigation.goBack() });
+  const confirmDeletion = useDeleteHorse(horse, () => {
+    skipDiscardPrompt();
+    navigation.popToTop();
+  });
+
+  return (
+    <FormScreen {...formProps} title="Edit horse" submitLabel="Save">
+      <PortraitField name="photoKey" colour={formProps.formik.values.colour} />
+      <HorseDetailFields />
+      <Button
+        label="Delete horse"
+        icon="trash-can-outline"
+        variant="text"
+        tone="danger"
+        onPress={confirmDeletion}
+      />
+    </FormScreen>
+  );
+}
