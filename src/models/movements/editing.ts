@@ -35,17 +35,24 @@ export function findOtherEndOfStay(history: History, movement: MovementDraft): M
   return isStay(history[index - 1], movement) ? history[index - 1] : undefined;
 }
 
+/** Returns `movement` itself when `changes` change nothing, so that it is not written again. */
+function applyChanges(movement: MovementDraft, changes: Partial<MovementDraft>): MovementDraft {
+  const fields = Object.keys(changes) as (keyof MovementDraft)[];
+  return fields.some((field) => changes[field] !== movement[field]) ? { ...movement, ...changes } : movement;
+}
+
 function applyEdit(
   history: History,
   { movement, transferExit }: EditTarget,
   details: MovementDetails,
 ): History {
+  const { placeId, at, reason, note } = details;
   const otherEnd = findOtherEndOfStay(history, movement);
+  const transferId = reason === 'transfer' ? movement.transferId : null;
   return history.map((item) => {
-    if (item.id === movement.id) return { ...item, ...details, transferId: transferExit?.transferId ?? null };
-    if (item.id === transferExit?.id) return { ...item, at: details.at, note: details.note };
-    if (item === otherEnd && item.placeId !== details.placeId) return { ...item, placeId: details.placeId };
-    return item;
+    if (item === movement) return applyChanges(item, { ...details, transferId });
+    if (item === transferExit) return applyChanges(item, { at, note });
+    return item === otherEnd ? applyChanges(item, { placeId }) : item;
   });
 }
 

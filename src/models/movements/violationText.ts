@@ -39,7 +39,7 @@ export function describeViolation(
       return {
         field: 'placeId',
         title: `${subject} already at ${placeName}.`,
-        body: 'Choose another place.',
+        body: 'Choose another place, or record an exit first.',
       };
     case 'exit_from_other_place':
       return {

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  movementFormSchema,
+  type MovementFormOutput,
+  type MovementFormValues,
+} from '@/models/movements/form';
+import type { MovementHorse } from '@/models/movements/history';
+import { listReasons } from '@/models/movements/reasons';
+import { validateRepair, type MissingMovement } from '@/models/movements/repair';
+import { describeViolation } from '@/models/movements/violationText';
+import type { Place } from '@/models/records';
+import { useInsertMissingMovementMutation } from '@/store/movementsApi';
+import { formatDateTime } from '@/utils/dateFormat';
+
+import { useFeedback } from '../useFeedback';
+import { useNow } from '../useNow';
+import { useScreenForm } from '../useScreenForm';
+import type { MovementForm } from './movementForm';
+
+export function useMovementRepairForm(
+  horse: MovementHorse,
+  missing: MissingMovement,
+  places: readonly Place[],
+): MovementForm {
+  const navigation = useNavigation();
+  const [insertMissingMovement] = useInsertMissingMovementMutation();
+  const { showSuccess } = useFeedback();
+  const now = useNow();
+  const { mode, placeId, previous, next } = missing;
+
+  const { formProps } = useScreenForm<MovementFormValues, MovementFormOutput>({
+    initialValues: {
+      horseIds: [horse.id],
+      mode,
+      placeId,
+      reason: mode === 'move' ? 'transfer' : null,
+      at: next.at,
+      counterpart: '',
+      note: '',
+    },
+    schema: movementFormSchema,
+    confirmSubmit: async (output) => !validateRepair(horse, missing, output, now),
+    onSubmit: async ({ at, reason, counterpart, note }) => {
+      await insertMissingMovement({ nextMovementId: next.id, at, reason, counterpart, note }).unwrap();
+      showSuccess(`Missing ${mode} added`);
+      navigation.goBack();
+    },
+  });
+  const violation = validateRepair(horse, missing, formProps.formik.values, now);
+
+  return {
+    formProps,
+    selectablePlaces: places.filter(({ id }) => id === placeId),
+    reasons: listReasons(mode, missing),
+    ruleError: violation && describeViolation(violation, [horse], places),
+    timeHint: previous
+      ? `Between ${formatDateTime(previous.at)} and ${formatDateTime(next.at)}.`
+      : `${formatDateTime(next.at)} or earlier.`,
+  };
+}

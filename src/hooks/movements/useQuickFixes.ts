@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FormikContextType } from 'formik';
+
+import type { ButtonAction } from '@/components/Button';
+import type { MovementFormValues } from '@/models/movements/form';
+import { getMovementNoun } from '@/models/movements/movementText';
+import type { GroupViolation } from '@/models/movements/rules';
+import type { Violation } from '@/models/movements/violation';
+import type { MovementType } from '@/models/records';
+import type { StackNavigation } from '@/navigation/routes';
+
+/** Returns the buttons that resolve `failure` in the form that records a movement. */
+export function useQuickFixes(
+  failure: GroupViolation | null,
+  { values, setValues }: FormikContextType<MovementFormValues>,
+  skipDiscardPrompt: () => void,
+): ButtonAction[] {
+  const navigation = useNavigation<StackNavigation>();
+  if (!failure) return [];
+
+  const horseIds = failure.horses.map(({ id }) => id);
+  const otherHorseIds = values.horseIds.filter((id) => !horseIds.includes(id));
+  const onlyHorse = failure.horses.length === 1 ? failure.horses[0] : undefined;
+
+  function updateValues(changes: Partial<MovementFormValues>): void {
+    void setValues({ ...values, ...changes });
+  }
+
+  // The prerequisite gets this form's time, so that this form can still be saved after it.
+  function openPrerequisite(mode: MovementType, placeId?: string): void {
+    navigation.push('MovementForm', { horseIds, mode, placeId, at: values.at, isQuickFix: true });
+  }
+
+  function recordEntry(): void {
+    if (values.mode === 'exit') openPrerequisite('entry', values.placeId ?? undefined);
+    else if (otherHorseIds.length > 0) openPrerequisite('entry');
+    else updateValues({ mode: 'entry', reason: null });
+  }
+
+  function listLastExitFixes(): ButtonAction[] {
+    const movementId = onlyHorse?.latestMovement?.id;
+    if (!movementId) return [];
+    const editLastExit = (): void => {
+      if (!values.counterpart && !values.note) skipDiscardPrompt();
+      navigation.replace('MovementEdit', { movementId });
+    };
+    return [{ label: 'Edit last exit', icon: 'pencil-outline', onPress: editLastExit }];
+  }
+
+  function listFixes(violation: Violation): ButtonAction[] {
+    switch (violation.code) {
+      case 'horse_at_other_place':
+        return [
+          createExitFix(violation.placeId),
+          {
+            label: 'Move instead',
+            icon: 'swap-horizontal',
+            onPress: () => updateValues({ mode: 'move', reason: 'transfer' }),
+          },
+        ];
+      case 'horse_at_same_place':
+        return values.mode === 'entry' ? [createExitFix(violation.placeId)] : [];
+      case 'exit_from_other_place':
+        return [
+          {
+            label: 'Use that place',
+            icon: 'map-marker',
+            onPress: () => updateValues({ placeId: violation.placeId }),
+          },
+        ];
+      case 'horse_absent':
+        return [{ label: 'Record entry', icon: 'login', onPress: recordEntry }, ...listLastExitFixes()];
+      case 'horse_deceased':
+        return listLastExitFixes();
+      case 'before_previous':
+        return [
+          {
+            label: 'Use that time',
+            icon: 'clock-outline',
+            onPress: () => updateValues({ at: violation.movement.at }),
+          },
+          {
+            label: `Edit that ${getMovementNoun(violation.movement)}`,
+            icon: 'pencil-outline',
+            onPress: () => navigation.push('MovementEdit', { movementId: violation.movement.id }),
+          },
+        ];
+      case 'before_birth_date':
+        if (!onlyHorse) return [];
+        return [
+          {
+            label: 'Edit birth date',
+            icon: 'pencil-outline',
+            onPress: () => navigation.push('HorseForm', { horseId: onlyHorse.id }),
+          },
+        ];
+      default:
+        return [];
+    }
+  }
+
+  function createExitFix(placeId: string): ButtonAction {
+    return { label: 'Record exit', icon: 'logout', onPress: () => openPrerequisite('exit', placeId) };
+  }
+
+  const fixes = listFixes(failure.violation);
+  if (otherHorseIds.length === 0) return fixes;
+  const label = `Continue without ${onlyHorse?.name ?? 'them'}`;
+  return [...fixes, { label, onPress: () => updateValues({ horseIds: otherHorseIds }) }];
+}
