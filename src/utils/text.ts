@@ -57,3 +57,8 @@ export function formatNameList(names: readonly string[], maxCount = 3): string {
     names.length > maxCount ? [...names.slice(0, maxCount), `${names.length - maxCount} more`] : names;
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Returns "Loan · Oakfield Stud", leaving out the details that are absent. */
+export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

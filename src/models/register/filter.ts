@@ -3,8 +3,10 @@ import { z } from 'zod';
 
 import { type DateString, parseDateString, type Timestamp, toDateString } from '@/utils/dates';
 
-const MIN_TIMESTAMP = '0000-01-01T00:00:00.000Z';
-const MAX_TIMESTAMP = '9999-12-31T23:59:59.999Z';
+export const UNBOUNDED_TIME_RANGE = {
+  startAt: '0000-01-01T00:00:00.000Z',
+  endAt: '9999-12-31T23:59:59.999Z',
+} as const;
 
 /** Local calendar days, both included. Null leaves that end open. */
 export interface DateRange {
@@ -76,7 +78,7 @@ export function resolveScope({ placeId, startDate, endDate }: RegisterFilter, no
   const hasEnded = endDate !== null && endDate < toDateString(now);
   return {
     placeId,
-    startAt: startDate ? parseDateString(startDate).toISOString() : MIN_TIMESTAMP,
-    endAt: hasEnded ? endOfDay(parseDateString(endDate)).toISOString() : MAX_TIMESTAMP,
+    startAt: startDate ? parseDateString(startDate).toISOString() : UNBOUNDED_TIME_RANGE.startAt,
+    endAt: hasEnded ? endOfDay(parseDateString(endDate)).toISOString() : UNBOUNDED_TIME_RANGE.endAt,
   };
 }

@@ -10,8 +10,8 @@ export const REGISTER_PAGE_SIZE = 50;
 const NO_LIMIT = -1;
 
 const ORDER_SQL = {
-  oldestFirst: { direction: 'ASC', cursorOperator: '>', cursorBound: 'startAt' },
-  newestFirst: { direction: 'DESC', cursorOperator: '<', cursorBound: 'endAt' },
+  oldestFirst: { direction: 'ASC', cursorOperator: '>' },
+  newestFirst: { direction: 'DESC', cursorOperator: '<' },
 } as const;
 
 export interface RegisterQuery extends RegisterScope {
@@ -43,9 +43,10 @@ export function listPlaceMovements(
   query: PlaceMovementQuery,
 ): Promise<RegisterMovement[]> {
   const { placeId, order = 'oldestFirst', cursor, limit = NO_LIMIT } = query;
-  const { direction, cursorOperator, cursorBound } = ORDER_SQL[order];
+  const { direction, cursorOperator } = ORDER_SQL[order];
   // The range starts at the cursor, so that the index seek skips the earlier pages.
-  const { startAt, endAt } = cursor ? { ...query, [cursorBound]: cursor.at } : query;
+  const startAt = cursor && order === 'oldestFirst' ? cursor.at : query.startAt;
+  const endAt = cursor && order === 'newestFirst' ? cursor.at : query.endAt;
   return reader.getAll(
     `SELECT movement.id, movement.placeId, movement.type, movement.at, movement.sequenceNumber,
             movement.reason, movement.note, ${HORSE_IDENTITY_COLUMNS},

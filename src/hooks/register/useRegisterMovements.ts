@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import type { RegisterMovement } from '@/models/register/rows';
+import { groupByPlace, type PlaceGroup, sortTiesByHorseName } from '@/selectors/registerOrder';
+import type { RegisterQuery } from '@/storage/repositories/registerMovements';
+import { useListPlacesQuery } from '@/store/placesApi';
+import { combineQueries, type QueryResult } from '@/store/queryResult';
+import { useGetRegisterPagesInfiniteQuery } from '@/store/registerApi';
+
+interface RegisterMovements extends QueryResult<readonly PlaceGroup<RegisterMovement>[]> {
+  readonly loadNextPage: () => void;
+}
+
+/** Returns the pages that are loaded so far, grouped by place. */
+export function useRegisterMovements(registerQuery: RegisterQuery): RegisterMovements {
+  const pagesQuery = useGetRegisterPagesInfiniteQuery(registerQuery);
+  const query = combineQueries({ register: pagesQuery, places: useListPlacesQuery() });
+  const { register, places } = query.data ?? {};
+
+  const groups = useMemo(() => {
+    if (!register || !places) return undefined;
+    const movements = register.pages.flatMap((page) => page.movements);
+    return groupByPlace(movements, places).map(({ place, rows }) => ({
+      place,
+      rows: sortTiesByHorseName(rows, (movement) => movement.at),
+    }));
+  }, [register, places]);
+
+  function loadNextPage(): void {
+    if (pagesQuery.hasNextPage) void pagesQuery.fetchNextPage();
+  }
+
+  return { ...query, data: groups, loadNextPage };
+}
