@@ -40,12 +40,13 @@ export type DatePreset = (typeof DATE_PRESETS)[number];
 /** A preset stays relative to the current day; a range is fixed. */
 export type Period = DatePreset | DateRange;
 
-export const dateRangeFormSchema = z
+export const periodFormSchema = z
   .object({ startDate: z.string().nullable(), endDate: z.string().nullable() })
   .refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
     path: ['endDate'],
     message: 'Choose a day on or after the first day.',
-  });
+  })
+  .transform((range): Period => (range.startDate || range.endDate ? range : 'all'));
 
 function createDateRange(start: Date, end: Date): DateRange {
   return { startDate: toDateString(start), endDate: toDateString(end) };
