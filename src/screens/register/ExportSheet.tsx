@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { ChipRow } from '@/components/ChipRow';
+import { IconTile } from '@/components/IconTile';
+import { Banner } from '@/components/feedback/Banner';
+import { BottomSheet } from '@/components/feedback/BottomSheet';
+import { ListGroup } from '@/components/list/ListGroup';
+import { ListRow } from '@/components/list/ListRow';
+import type { ExportFormat } from '@/export/exportRegister';
+import { useListConflictedHorseIdsQuery } from '@/store/movementsApi';
+import { useGetProfileQuery } from '@/store/profileApi';
+import { formatCount } from '@/utils/text';
+
+const FORMAT_OPTIONS = [
+  {
+    format: 'pdf',
+    title: 'PDF document',
+    subtitle: 'A4 pages to sign and hand to an inspector',
+    icon: 'file-document-outline',
+  },
+  {
+    format: 'csv',
+    title: 'CSV spreadsheet',
+    subtitle: 'The same records, to sort and filter',
+    icon: 'file-table-outline',
+  },
+] as const;
+
+type Props = {
+  readonly placeLabel: string;
+  readonly periodLabel: string;
+  readonly onExport: (format: ExportFormat) => void;
+  readonly onDismiss: () => void;
+};
+
+export function ExportSheet({ placeLabel, periodLabel, onExport, onDismiss }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { data: profile } = useGetProfileQuery();
+  const { data: conflictedHorseIds = [] } = useListConflictedHorseIdsQuery();
+  const [conflictedHorseId] = conflictedHorseIds;
+
+  function handleExport(format: ExportFormat): void {
+    onDismiss();
+    onExport(format);
+  }
+
+  function openAccountDetails(): void {
+    onDismiss();
+    navigation.navigate('AccountDetails');
+  }
+
+  function openHorse(horseId: string): void {
+    onDismiss();
+    navigation.navigate('HorseDetail', { horseId });
+  }
+
+  return (
+    <BottomSheet isVisible title="Export register and care log" onDismiss={onDismiss}>
+      <ChipRow>
+        <Badge icon="map-marker" label={placeLabel} />
+        <Badge icon="calendar-range-outline" label={periodLabel} />
+      </ChipRow>
+      <ListGroup>
+        {FORMAT_OPTIONS.map(({ format, icon, ...text }) => (
+          <ListRow
+            key={format}
+            {...text}
+            hasChevron
+            leading={<IconTile icon={icon} tone="primary" shape="squircle" />}
+            onPress={() => handleExport(format)}
+          />
+        ))}
+      </ListGroup>
+      {conflictedHorseId && (
+        <Banner
+          tone="danger"
+          icon="alert"
+          title={`${formatCount(conflictedHorseIds.length, 'horse needs', 'horses need')} review`}
+          body="Exports mark a horse’s movements until they are corrected."
+          actions={[{ label: 'Review movements', onPress: () => openHorse(conflictedHorseId) }]}
+        />
+      )}
+      {profile?.keeperNumber === null && (
+        <Banner
+          title="No keeper number"
+          body="If you have one, add it and it heads every export."
+          actions={[{ label: 'Add keeper number', onPress: openAccountDetails }]}
+        />
+      )}
+    </BottomSheet>
+  );
+}
