@@ -1,7 +1,11 @@
 export type UploadState = 'pending' | 'uploading' | 'done' | 'failed';
 
-/** `absent` means that the photo's file is not on this device. */
-export type PhotoState = UploadState | 'absent';
+/** A photo whose file is not on this device is `notDownloaded`, or `notOnServer` after a 404. */
+export type PhotoState = UploadState | 'notDownloaded' | 'notOnServer';
+
+export function isOnDevice(state: PhotoState): state is UploadState {
+  return state !== 'notDownloaded' && state !== 'notOnServer';
+}
 
 /** What is needed to reopen a form after Android has destroyed the app behind the photo picker. */
 export interface FormSnapshot {

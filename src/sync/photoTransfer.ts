@@ -1,8 +1,9 @@
 import { ApiError, hasHttpStatus } from '@/api/apiError';
 import {
-  getPhotoStates,
+  hasPhoto,
   listAbsentPhotoKeys,
   listPendingUploads,
+  markPhotoNotOnServer,
   resetUploads,
 } from '@/storage/repositories/photos';
 import { coalesceCalls, createSerialQueue } from '@/utils/concurrency';
@@ -75,14 +76,14 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
 
   function downloadPhoto(key: string): Promise<void> {
     return enqueueDownload(async () => {
-      const [state] = await database.read((reader) => getPhotoStates(reader, [key]));
-      if (state !== 'absent') return;
+      if (await database.read((reader) => hasPhoto(reader, key))) return;
       try {
         const bytes = await api.downloadMedia(key);
         // A sign-out during the download has already deleted the account's directory.
         if (!isStopped) await photoStore.saveDownloadedPhoto(key, bytes);
       } catch (error) {
         if (!hasHttpStatus(error, 404)) throw error;
+        await database.write((transaction) => markPhotoNotOnServer(transaction, key));
       }
     });
   }

@@ -4,7 +4,8 @@ export type CareRoutes = {
   CareForm: {
     horseIds: string[];
     kind?: CareKind;
-    /** The health act that saving completes. */ plannedActId?: string;
+    /** The health act that saving completes. */
+    plannedActId?: string;
   };
   CareEdit: { careActId: string };
 };

@@ -4,13 +4,14 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { OptionSheet, type SheetOption } from '@/components/feedback/OptionSheet';
+import { OptionSheet } from '@/components/feedback/OptionSheet';
 import { Field } from '@/components/form/Field';
 import { useFormField } from '@/components/form/useFormField';
 import { usePhotoInput } from '@/hooks/photos/usePhotoInput';
 import { createThemedStyles, useTheme } from '@/theme';
 
 import { CameraModal } from './CameraModal';
+import { getPhotoSourceOptions } from './photoSourceOptions';
 import { HorseAvatar } from '../shared/HorseAvatar';
 
 type Props = {
@@ -31,15 +32,10 @@ export function PortraitField({ name, colour }: Props): ReactElement {
     closeOverlay();
   });
 
-  const options: SheetOption[] = [
-    { label: 'Take a photo', icon: 'camera-outline', tone: 'primary', onPress: () => setOverlay('camera') },
-    {
-      label: 'Choose from library',
-      icon: 'image-multiple-outline',
-      tone: 'primary',
-      onPress: () => input.addFromLibrary(1),
-    },
-  ];
+  const options = getPhotoSourceOptions({
+    onCamera: () => setOverlay('camera'),
+    onLibrary: () => input.addFromLibrary(1),
+  });
   if (photoKey) {
     options.push({
       label: 'Remove photo',

@@ -18,6 +18,7 @@ export const careMigration = `
   );
   CREATE INDEX care_acts_by_horse ON care_acts (horseId, date) WHERE deleted = 0;
   CREATE INDEX care_acts_by_kind ON care_acts (kind, date) WHERE deleted = 0;
+  CREATE INDEX care_acts_with_prescriptions ON care_acts (prescriptionIds) WHERE prescriptionIds != '[]';
 
   CREATE TABLE prescriptions (
     id TEXT PRIMARY KEY,
@@ -54,5 +55,5 @@ export const careMigration = `
   FROM visible_care_acts AS act
   CROSS JOIN json_each(act.prescriptionIds) AS link
   CROSS JOIN visible_prescriptions AS prescription ON prescription.id = link.value
-  WHERE prescription.careActId IS NOT act.id;
+  WHERE act.prescriptionIds != '[]' AND prescription.careActId IS NOT act.id;
 `;

@@ -13,6 +13,9 @@ export const photosMigration = `
     retryAt TEXT
   );
 
+  -- The photos whose download was answered with 404, because another device has yet to upload them.
+  CREATE TABLE photos_not_on_server (key TEXT PRIMARY KEY);
+
   -- A photo is a draft until the first record that references it is stored.
   CREATE TRIGGER portrait_inserted AFTER INSERT ON horses BEGIN ${COMMIT_PORTRAIT} END;
   CREATE TRIGGER portrait_updated AFTER UPDATE ON horses BEGIN ${COMMIT_PORTRAIT} END;

@@ -23,7 +23,12 @@ export async function addDraftPhoto(transaction: Transaction, key: string): Prom
   ]);
 }
 
+export async function markPhotoNotOnServer(transaction: Transaction, key: string): Promise<void> {
+  await transaction.run('photo', 'INSERT OR IGNORE INTO photos_not_on_server (key) VALUES (?)', [key]);
+}
+
 export async function addDownloadedPhoto(transaction: Transaction, key: string): Promise<void> {
+  await transaction.run('photo', 'DELETE FROM photos_not_on_server WHERE key = ?', [key]);
   await transaction.run('photo', "INSERT OR REPLACE INTO photos (key, uploadState) VALUES (?, 'done')", [
     key,
   ]);
@@ -34,15 +39,25 @@ export async function listPhotoKeys(reader: SqlReader): Promise<string[]> {
   return rows.map((row) => row.key);
 }
 
-/** Returns one state for each of `keys`, in their order. */
-export async function getPhotoStates(reader: SqlReader, keys: readonly string[]): Promise<PhotoState[]> {
-  const rows = await reader.getAll<{ uploadState: UploadState | null }>(
-    `SELECT photos.uploadState FROM json_each(?) AS requested
-     LEFT JOIN photos ON photos.key = requested.value
-     ORDER BY requested.key`,
+export async function hasPhoto(reader: SqlReader, key: string): Promise<boolean> {
+  return (await reader.getFirst('SELECT 1 FROM photos WHERE key = ?', [key])) !== null;
+}
+
+/** Returns the states by key. A key without an entry is `notDownloaded`. */
+export async function getPhotoStates(
+  reader: SqlReader,
+  keys: readonly string[],
+): Promise<Map<string, PhotoState>> {
+  const rows = await reader.getAll<KeyRow & { state: PhotoState }>(
+    `SELECT * FROM (
+       SELECT key, uploadState AS state FROM photos
+       UNION ALL
+       SELECT key, 'notOnServer' FROM photos_not_on_server
+     )
+     WHERE key IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(keys)],
   );
-  return rows.map((row) => row.uploadState ?? 'absent');
+  return new Map(rows.map((row) => [row.key, row.state]));
 }
 
 /** Returns the photos that a stored record references and that the server lacks, oldest first. */

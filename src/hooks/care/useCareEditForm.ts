@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useDialog } from '@/components/feedback/DialogProvider';
+import type { CareActWithLinks } from '@/models/care/careAct';
+import {
+  careFormSchema,
+  toCareFormValues,
+  type CareFormOutput,
+  type CareFormValues,
+} from '@/models/care/careForm';
+import { isOldRecord, OLD_RECORD_WARNING } from '@/models/recordAge';
+import { formatCareTitle } from '@/selectors/careText';
+import { useDeleteCareActMutation, useSaveCareMutation } from '@/store/careApi';
+import { formatDate } from '@/utils/dateFormat';
+
+import { useFeedback } from '../useFeedback';
+import { useNow } from '../useNow';
+import { useScreenForm, type ScreenForm } from '../useScreenForm';
+
+interface CareEditForm extends ScreenForm<CareFormValues> {
+  readonly isOld: boolean;
+  readonly requestDeletion: () => void;
+}
+
+export function useCareEditForm(act: CareActWithLinks): CareEditForm {
+  const navigation = useNavigation();
+  const [saveCare] = useSaveCareMutation();
+  const [deleteCareAct] = useDeleteCareActMutation();
+  const { confirmAction } = useDialog();
+  const { runAction, showSuccess } = useFeedback();
+  const isOld = isOldRecord(act.date, useNow());
+
+  const form = useScreenForm<CareFormValues, CareFormOutput>({
+    initialValues: toCareFormValues(act),
+    schema: careFormSchema,
+    onSubmit: async (output) => {
+      await saveCare({ ...output, id: act.id }).unwrap();
+      showSuccess('Care record saved');
+      navigation.goBack();
+    },
+  });
+
+  async function confirmAndDelete(): Promise<void> {
+    const consequence = `${formatCareTitle(act)} of ${formatDate(act.date)} will be removed from the care log and from exports.`;
+    const isConfirmed = await confirmAction({
+      title: 'Delete this care record?',
+      message: isOld
+        ? `${consequence}\n\n${OLD_RECORD_WARNING.title}. ${OLD_RECORD_WARNING.message}`
+        : consequence,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteCareAct(act.id).unwrap();
+    showSuccess('Care record deleted');
+    form.skipDiscardPrompt();
+    navigation.goBack();
+  }
+
+  return { ...form, isOld, requestDeletion: () => runAction(confirmAndDelete) };
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { toDateString } from '@/utils/dates';
+
+import type { CareActWithLinks, Treatment } from './careAct';
+import { parseWholeNumber } from '../planner/wholeNumber';
+import { horseIdsSchema, pageKeysSchema, pastDateSchema } from '../prescription';
+import { CARE_KINDS, type CareKind } from '../records';
+import { noteSchema, optionalTextSchema } from '../validation';
+
+// The server enforces the same limits.
+const MAX_WITHDRAWAL_DAYS = 9999;
+const MAX_PRESCRIPTION_COUNT = 100;
+
+const MISSING_PRODUCT_MESSAGES: Readonly<Partial<Record<CareKind, string>>> = {
+  vaccination: 'Enter the vaccine’s name.',
+  deworming: 'Enter the wormer’s name.',
+};
+
+export function isProductRequired(kind: CareKind): boolean {
+  return kind in MISSING_PRODUCT_MESSAGES;
+}
+
+export const careFormSchema = z
+  .object({
+    horseIds: horseIdsSchema,
+    kind: z.enum(CARE_KINDS),
+    date: pastDateSchema,
+    product: optionalTextSchema,
+    batch: optionalTextSchema,
+    dose: optionalTextSchema,
+    practitioner: optionalTextSchema,
+    notes: noteSchema,
+    administrationRoute: optionalTextSchema,
+    treatmentEndDate: z.string().nullable(),
+    withdrawalDays: optionalTextSchema,
+    /** One fewer than the limit, because saving can add a new prescription. */
+    prescriptionIds: z.array(z.string()).max(MAX_PRESCRIPTION_COUNT - 1, 'Attach fewer prescriptions.'),
+    /** The pages of a prescription that saving creates. */
+    pageKeys: pageKeysSchema,
+    /** Null gives that prescription the date of the care. */
+    prescriptionDate: pastDateSchema.nullable(),
+    /** The titles of the `CompletionOffer`s that the keeper accepted. */
+    completedTitles: z.array(z.string()),
+    /** Null unless "Schedule next" is on. */
+    nextDueAt: z
+      .string()
+      .refine((dueAt) => Date.parse(dueAt) > Date.now(), 'Choose a time that is still ahead.')
+      .nullable(),
+  })
+  .superRefine(({ kind, product, date, treatmentEndDate }, context) => {
+    if (!product && isProductRequired(kind)) {
+      context.addIssue({ code: 'custom', path: ['product'], message: MISSING_PRODUCT_MESSAGES[kind] });
+    }
+    if (treatmentEndDate && treatmentEndDate < date) {
+      context.addIssue({
+        code: 'custom',
+        path: ['treatmentEndDate'],
+        message: 'The treatment cannot end before it starts.',
+      });
+    }
+  })
+  .transform(
+    (
+      { horseIds, prescriptionIds, pageKeys, prescriptionDate, completedTitles, nextDueAt, ...fields },
+      context,
+    ) => {
+      const range = { min: 0, max: MAX_WITHDRAWAL_DAYS, field: 'withdrawalDays' };
+      const withdrawalDays =
+        fields.withdrawalDays === null ? null : parseWholeNumber(fields.withdrawalDays, range, context);
+      const treatment: Treatment = { ...fields, withdrawalDays };
+      return { horseIds, prescriptionIds, pageKeys, prescriptionDate, completedTitles, nextDueAt, treatment };
+    },
+  );
+
+export type CareFormValues = z.input<typeof careFormSchema>;
+export type CareFormOutput = z.output<typeof careFormSchema>;
+
+/** Returns the values that edit `act`, or those of an empty form. */
+export function toCareFormValues(act?: CareActWithLinks): CareFormValues {
+  return {
+    horseIds: act ? [act.horseId] : [],
+    kind: act?.kind ?? 'vaccination',
+    date: act?.date ?? toDateString(new Date()),
+    product: act?.product ?? '',
+    batch: act?.batch ?? '',
+    dose: act?.dose ?? '',
+    practitioner: act?.practitioner ?? '',
+    notes: act?.notes ?? '',
+    administrationRoute: act?.administrationRoute ?? '',
+    treatmentEndDate: act?.treatmentEndDate ?? null,
+    withdrawalDays: String(act?.withdrawalDays ?? ''),
+    prescriptionIds: act?.linkedPrescriptionIds ?? [],
+    pageKeys: [],
+    prescriptionDate: null,
+    completedTitles: [],
+    nextDueAt: null,
+  };
+}

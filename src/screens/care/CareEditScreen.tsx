@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { Banner } from '@/components/feedback/Banner';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useCareEditForm } from '@/hooks/care/useCareEditForm';
+import type { CareActWithLinks } from '@/models/care/careAct';
+import { OLD_RECORD_WARNING } from '@/models/recordAge';
+import type { ScreenProps } from '@/navigation/routes';
+import { useGetCareActQuery } from '@/store/careApi';
+
+import { CareFields, CareKindField } from './CareFields';
+import { HorsePickerField } from '../shared/HorsePickerField';
+import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
+
+export function CareEditScreen({ route }: ScreenProps<'CareEdit'>): ReactElement {
+  const query = useGetCareActQuery(route.params.careActId);
+  return (
+    <ScreenQueryBoundary query={query} recordName="care record">
+      {(act) => <CareEditForm act={act} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+function CareEditForm({ act }: { readonly act: CareActWithLinks }): ReactElement {
+  const { formProps, isOld, requestDeletion } = useCareEditForm(act);
+  return (
+    <FormScreen
+      {...formProps}
+      title="Care record"
+      headerActions={
+        <IconButton icon="trash-can-outline" label="Delete care record" onPress={requestDeletion} />
+      }
+      submitLabel="Save changes"
+    >
+      {isOld && (
+        <Banner
+          tone="accent"
+          icon="history"
+          title={OLD_RECORD_WARNING.title}
+          body={OLD_RECORD_WARNING.message}
+        />
+      )}
+      <HorsePickerField name="horseIds" isReadOnly />
+      <CareKindField />
+      <CareFields />
+    </FormScreen>
+  );
+}

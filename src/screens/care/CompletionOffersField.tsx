@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Field } from '@/components/form/Field';
+import { useFormField } from '@/components/form/useFormField';
+import { CheckboxRow } from '@/components/list/CheckboxRow';
+import { ListGroup } from '@/components/list/ListGroup';
+import { useNow } from '@/hooks/useNow';
+import type { CompletionOffer } from '@/models/care/completionOffers';
+import { describeCompletionOffer } from '@/selectors/careText';
+import { setMembership } from '@/utils/collections';
+
+type Props = { readonly offers: readonly CompletionOffer[] };
+
+export function CompletionOffersField({ offers }: Props): ReactElement | null {
+  const { value: titles, setValue } = useFormField<string[]>('completedTitles');
+  const now = useNow();
+
+  if (offers.length === 0) return null;
+  return (
+    <Field label="Mark as done in the planner">
+      <ListGroup>
+        {offers.map((offer) => (
+          <CheckboxRow
+            key={offer.title}
+            title={offer.title}
+            subtitle={describeCompletionOffer(offer, now)}
+            isChecked={titles.includes(offer.title)}
+            onChange={(isChecked) => setValue([...setMembership(new Set(titles), [offer.title], isChecked)])}
+          />
+        ))}
+      </ListGroup>
+    </Field>
+  );
+}
