@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useFormRecovery } from '@/hooks/photos/useFormRecovery';
+
 import { TabNavigator } from './TabNavigator';
 import type { TabParamList } from './routes';
 import { careScreens } from './screenGroups/care';
@@ -12,6 +14,7 @@ import { settingsScreens } from './screenGroups/settings';
 import { Stack } from './stack';
 
 export function MainNavigator({ initialTab }: { readonly initialTab: keyof TabParamList }): ReactElement {
+  useFormRecovery();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs">{() => <TabNavigator initialTab={initialTab} />}</Stack.Screen>
