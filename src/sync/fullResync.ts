@@ -1,6 +1,6 @@
 import { WRITABLE_ENTITIES } from '@/models/records';
 import type { Transaction } from '@/storage/database';
-import { listAllRecords } from '@/storage/records';
+import { GENERATED_UPDATED_AT, listAllRecords } from '@/storage/records';
 import { enqueueChanges } from '@/storage/repositories/pendingChanges';
 import { updateSyncState } from '@/storage/repositories/syncState';
 
@@ -10,10 +10,10 @@ import { updateSyncState } from '@/storage/repositories/syncState';
  */
 export async function prepareFullResync(transaction: Transaction): Promise<void> {
   for (const entity of WRITABLE_ENTITIES) {
-    await enqueueChanges(transaction, entity, await listAllRecords(transaction, entity));
+    await enqueueChanges(transaction, entity, await listAllRecords(transaction, entity), 'resync');
   }
   await transaction.run('photo', "UPDATE photos SET uploadState = 'pending'");
   // The app cannot send the referral, so the restored copy must replace it even though it is older.
-  await transaction.run('referral', 'DELETE FROM referrals');
+  await transaction.run('referral', 'UPDATE referrals SET updatedAt = ?', [GENERATED_UPDATED_AT]);
   await updateSyncState(transaction, { cursor: null });
 }

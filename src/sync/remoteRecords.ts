@@ -6,11 +6,16 @@ import { addNotification } from '@/storage/repositories/notifications';
 import { findChangesOfRecords, removeChanges } from '@/storage/repositories/pendingChanges';
 import { groupBy } from '@/utils/collections';
 
+import { notifyReferralChanges } from './referralNotifications';
+
 /** Stores the server's copies. The later `updatedAt` wins, and a tie goes to the server. */
 export async function storeRemoteRecords(
   transaction: Transaction,
   remotes: readonly EntityRecord[],
 ): Promise<void> {
+  const referral = remotes.find((remote) => remote.entity === 'referral');
+  if (referral) await notifyReferralChanges(transaction, referral.record);
+
   for (const [entity, group] of groupBy(remotes, (remote) => remote.entity)) {
     await removeSupersededChanges(transaction, entity, group);
     await upsertRecords(
@@ -28,15 +33,14 @@ async function removeSupersededChanges(
 ): Promise<void> {
   const remoteById = new Map(remotes.map((remote) => [remote.record.id, remote]));
   const supersededChangeIds: string[] = [];
-  for (const { id, recordId, payload } of await findChangesOfRecords(transaction, entity, [
+  for (const { id, recordId, payload, origin } of await findChangesOfRecords(transaction, entity, [
     ...remoteById.keys(),
   ])) {
     const remote = remoteById.get(recordId);
     if (!remote || remote.record.updatedAt < payload.updatedAt) continue;
     supersededChangeIds.push(id);
-    if (payload.updatedAt !== GENERATED_UPDATED_AT && !haveSameContent(payload, remote.record)) {
-      await notifyEditReplaced(transaction, remote);
-    }
+    const isUserEdit = origin === 'edit' && payload.updatedAt !== GENERATED_UPDATED_AT;
+    if (isUserEdit && !haveSameContent(payload, remote.record)) await notifyEditReplaced(transaction, remote);
   }
   if (supersededChangeIds.length > 0) await removeChanges(transaction, supersededChangeIds);
 }

@@ -1,12 +1,11 @@
 import type { SyncApi } from '@/api/apiClient';
-import { hasErrorCode, hasHttpStatus } from '@/api/apiError';
+import { hasHttpStatus } from '@/api/apiError';
 import type { Services } from '@/services/services';
 import type { Database } from '@/storage/database';
 import { getSyncState } from '@/storage/repositories/syncState';
 import { coalesceCalls } from '@/utils/concurrency';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 
-import { prepareFullResync } from './fullResync';
 import { pullRemoteChanges } from './pull';
 import { pushPendingChanges } from './push';
 import {
@@ -94,23 +93,13 @@ export function createSyncEngine({
   async function runSync(): Promise<void> {
     shouldSkipBackoff = false;
     updateActivity({ isSyncing: true });
-    try {
-      await exchangeChanges();
-    } catch (error) {
-      if (!hasErrorCode(error, 'epoch_changed')) throw error;
-      await database.write(prepareFullResync);
-      await exchangeChanges();
-    }
-    await database.write(recordSyncSuccess);
-    successes.emit();
-  }
-
-  async function exchangeChanges(): Promise<void> {
     await pushPendingChanges(database, api);
     await pullRemoteChanges(database, api, {
       getNow,
       onPageStored: (recordCount) => updateActivity({ pulledCount: activity.pulledCount + recordCount }),
     });
+    await database.write(recordSyncSuccess);
+    successes.emit();
   }
 
   async function handleFailure(error: unknown): Promise<void> {

@@ -20,6 +20,7 @@ export const accountMigration = `
     createdAt TEXT NOT NULL,
     attempts INTEGER NOT NULL DEFAULT 0,
     rejectionMessage TEXT,
+    origin TEXT NOT NULL,
     UNIQUE (entity, recordId)
   );
 

@@ -1,4 +1,6 @@
-import type { RecordByEntity, WritableEntity } from '@/models/records';
+import type { EntityRecord, RecordByEntity, WritableEntity } from '@/models/records';
+import type { SqlValue } from '@/services/sqlite';
+import type { Timestamp } from '@/utils/dates';
 
 import type { SqlReader, Transaction } from '../database';
 import { getColumnTypes } from '../recordTables';
@@ -11,10 +13,15 @@ export interface PendingChange {
   readonly payload: RecordByEntity[WritableEntity];
 }
 
-interface PendingChangeRow extends Omit<PendingChange, 'payload'> {
-  readonly payload: string;
-  readonly byteCount: number;
-}
+/** `resync` marks an unedited record that is sent again after the server was restored from a backup. */
+type ChangeOrigin = 'edit' | 'resync';
+
+export type RejectedChange = Extract<EntityRecord, { entity: WritableEntity }> & {
+  readonly id: string;
+  readonly createdAt: Timestamp;
+  /** The server's technical message. */
+  readonly rejectionMessage: string;
+};
 
 export interface BatchLimits {
   readonly maxCount: number;
@@ -27,14 +34,24 @@ export interface PendingChangeCounts {
   readonly rejectedCount: number;
 }
 
+async function selectChanges<ExtraColumns>(
+  reader: SqlReader,
+  sql: string,
+  params?: SqlValue[],
+): Promise<(PendingChange & ExtraColumns)[]> {
+  const rows = await reader.getAll<PendingChange & ExtraColumns>(sql, params);
+  return rows.map((row) => ({ ...row, payload: JSON.parse(String(row.payload)) }));
+}
+
 /**
- * Enqueues one change per record. It replaces the record's earlier change under a new id, so the
- * acknowledgement of a push in flight cannot remove it.
+ * Enqueues one change per record. An edit replaces the record's earlier change under a new id, so the
+ * acknowledgement of a push in flight cannot remove it. A resync keeps the earlier change.
  */
 export async function enqueueChanges<E extends WritableEntity>(
   transaction: Transaction,
   entity: E,
   records: readonly RecordByEntity[E][],
+  origin: ChangeOrigin = 'edit',
 ): Promise<void> {
   const columnTypes = getColumnTypes(entity);
   const changes = records.map((record) => ({
@@ -46,9 +63,11 @@ export async function enqueueChanges<E extends WritableEntity>(
   }));
   await transaction.run(
     'localEdit',
-    `INSERT OR REPLACE INTO pending_changes (id, entity, recordId, op, payload, createdAt)
-     SELECT value ->> 'id', ?, value ->> 'recordId', value ->> 'op', value ->> 'payload', ? FROM json_each(?)`,
-    [entity, transaction.now.toISOString(), JSON.stringify(changes)],
+    `INSERT OR ${origin === 'edit' ? 'REPLACE' : 'IGNORE'}
+     INTO pending_changes (id, recordId, op, payload, entity, origin, createdAt)
+     SELECT value ->> 'id', value ->> 'recordId', value ->> 'op', value ->> 'payload', ?, ?, ?
+     FROM json_each(?)`,
+    [entity, origin, transaction.now.toISOString(), JSON.stringify(changes)],
   );
 }
 
@@ -57,17 +76,18 @@ export async function getNextBatch(
   reader: SqlReader,
   { maxCount, maxBytes }: BatchLimits,
 ): Promise<PendingChange[]> {
-  const rows = await reader.getAll<PendingChangeRow>(
+  const rows = await selectChanges<{ byteCount: number }>(
+    reader,
     `SELECT id, entity, recordId, op, payload, octet_length(payload) AS byteCount
      FROM pending_changes WHERE rejectionMessage IS NULL ORDER BY rowid LIMIT ?`,
     [maxCount],
   );
   const batch: PendingChange[] = [];
   let totalBytes = 0;
-  for (const { byteCount, payload, ...change } of rows) {
+  for (const { byteCount, ...change } of rows) {
     totalBytes += byteCount;
     if (totalBytes > maxBytes && batch.length > 0) break;
-    batch.push({ ...change, payload: JSON.parse(payload) });
+    batch.push(change);
   }
   return batch;
 }
@@ -81,17 +101,29 @@ export async function countPendingChanges(reader: SqlReader): Promise<PendingCha
 }
 
 /** Returns the queued changes, rejected ones included, of the given records. */
-export async function findChangesOfRecords(
+export function findChangesOfRecords(
   reader: SqlReader,
   entity: string,
   recordIds: readonly string[],
-): Promise<PendingChange[]> {
-  const rows = await reader.getAll<Omit<PendingChangeRow, 'byteCount'>>(
-    `SELECT id, entity, recordId, op, payload FROM pending_changes
+): Promise<(PendingChange & { readonly origin: ChangeOrigin })[]> {
+  return selectChanges(
+    reader,
+    `SELECT id, entity, recordId, op, payload, origin FROM pending_changes
      WHERE entity = ? AND recordId IN (SELECT value FROM json_each(?))`,
     [entity, JSON.stringify(recordIds)],
   );
-  return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }));
+}
+
+/** Newest first. */
+export async function listRejectedChanges(reader: SqlReader): Promise<RejectedChange[]> {
+  const changes = await selectChanges<Pick<RejectedChange, 'createdAt' | 'rejectionMessage'>>(
+    reader,
+    'SELECT * FROM pending_changes WHERE rejectionMessage IS NOT NULL ORDER BY rowid DESC',
+  );
+  return changes.map(
+    ({ id, entity, payload, createdAt, rejectionMessage }) =>
+      ({ id, entity, record: payload, createdAt, rejectionMessage }) as RejectedChange,
+  );
 }
 
 export async function removeChanges(transaction: Transaction, changeIds: readonly string[]): Promise<void> {
@@ -113,7 +145,7 @@ export async function incrementAttempts(
   );
 }
 
-/** A rejected change is not sent again; saving its record replaces it. */
+/** A rejected change is not sent again until it is retried. Saving its record replaces it. */
 export async function markChangeRejected(
   transaction: Transaction,
   changeId: string,
@@ -121,6 +153,12 @@ export async function markChangeRejected(
 ): Promise<void> {
   await transaction.run('pendingChange', 'UPDATE pending_changes SET rejectionMessage = ? WHERE id = ?', [
     message,
+    changeId,
+  ]);
+}
+
+export async function retryRejectedChange(transaction: Transaction, changeId: string): Promise<void> {
+  await transaction.run('localEdit', 'UPDATE pending_changes SET rejectionMessage = NULL WHERE id = ?', [
     changeId,
   ]);
 }
