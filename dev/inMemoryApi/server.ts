@@ -1,6 +1,7 @@
 import type { AccountApi, ApiClient } from '@/api/apiClient';
 import { ApiError } from '@/api/apiError';
 import type { Referral } from '@/models/records';
+import { createEmitter } from '@/utils/emitter';
 
 import { createInMemorySyncStore, type InMemorySyncStore } from './syncStore';
 
@@ -14,9 +15,11 @@ export interface InMemoryAccount {
   readonly tokens: Set<string>;
   readonly syncStore: InMemorySyncStore;
   readonly media: Map<string, ArrayBuffer>;
+  /** Writes the account's referral, as only the server can. */
+  updateReferral(changes: Partial<Referral>): Referral;
 }
 
-type RouteName = keyof AccountApi | Exclude<keyof ApiClient, 'authorize'>;
+type RouteName = keyof AccountApi | Exclude<keyof ApiClient, 'authorize' | 'onUnauthorized'>;
 
 export interface InMemoryServer {
   readonly client: ApiClient;
@@ -30,6 +33,7 @@ export interface InMemoryServer {
 
 /** Stands in for the whole HTTP API in the app's tests. */
 export function createInMemoryServer(createId: () => string): InMemoryServer {
+  const refusedTokens = createEmitter<string>();
   const server: InMemoryServer = {
     accountsByPhone: new Map(),
     routeErrors: new Map(),
@@ -50,18 +54,28 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
         return { token, isNew: !existingAccount, user, epoch: server.epoch, serverTime };
       },
       authorize: createAccountApi,
+      onUnauthorized: refusedTokens.subscribe,
     },
   };
 
   function createAccount(phone: string): InMemoryAccount {
     const syncStore = createInMemorySyncStore(() => server.epoch);
+    const userId = createId();
+    let referral = buildInactiveReferral(userId);
     const account: InMemoryAccount = {
-      userId: createId(),
+      userId,
       phone,
       tokens: new Set(),
       syncStore,
       media: new Map(),
+      updateReferral: (changes) => {
+        const updatedAtMs = Math.max(Date.now(), Date.parse(referral.updatedAt) + 1);
+        referral = { ...referral, ...changes, updatedAt: new Date(updatedAtMs).toISOString() };
+        syncStore.putRecord({ entity: 'referral', record: referral });
+        return referral;
+      },
     };
+    syncStore.putRecord({ entity: 'referral', record: referral });
     server.accountsByPhone.set(phone, account);
     return account;
   }
@@ -76,8 +90,9 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
     function authenticateRequest(route: RouteName): InMemoryAccount {
       receiveRequest(route);
       const account = [...server.accountsByPhone.values()].find(({ tokens }) => tokens.has(token));
-      if (!account) throw new ApiError('unauthorized', 401);
-      return account;
+      if (account) return account;
+      refusedTokens.emit(token);
+      throw new ApiError('unauthorized', 401);
     }
 
     return {
@@ -91,11 +106,9 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
       },
       requestCode: async () => void authenticateRequest('requestCode'),
       activateReferral: async (_phone, code) => {
-        const { userId, syncStore } = authenticateRequest('activateReferral');
+        const account = authenticateRequest('activateReferral');
         verifyCode(code);
-        const record = buildActiveReferral(userId);
-        syncStore.putRecord({ entity: 'referral', record });
-        return record;
+        return account.updateReferral({ active: true, activatedAt: new Date().toISOString() });
       },
       redeemReferralCode: async () => void authenticateRequest('redeemReferralCode'),
       registerDevice: async () => void authenticateRequest('registerDevice'),
@@ -115,15 +128,14 @@ function verifyCode(code: string): void {
   if (code !== IN_MEMORY_CODE) throw new ApiError('wrong_code', 400);
 }
 
-function buildActiveReferral(userId: string): Referral {
-  const now = new Date().toISOString();
+function buildInactiveReferral(userId: string): Referral {
   return {
     id: userId,
     code: IN_MEMORY_REFERRAL_CODE,
-    active: true,
-    activatedAt: now,
+    active: false,
+    activatedAt: null,
     referredCount: 0,
-    updatedAt: now,
+    updatedAt: new Date().toISOString(),
     deleted: false,
   };
 }

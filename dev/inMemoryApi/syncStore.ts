@@ -25,7 +25,7 @@ export function createInMemorySyncStore(getEpoch: () => string = () => 'epoch-1'
     rows.set(key, { version: ++latestVersion, value });
   }
 
-  function applyChange({ id, entity, recordId, payload, updatedAt }: Change): ChangeResult {
+  function applyChange({ id, entity, recordId, op, payload, updatedAt }: Change): ChangeResult {
     if (rejectedRecordIds.has(recordId)) {
       return { id, status: 'rejected', error: { code: 'invalid_change', message: 'payload is invalid' } };
     }
@@ -33,7 +33,7 @@ export function createInMemorySyncStore(getEpoch: () => string = () => 'epoch-1'
     if (stored && stored.entity !== 'referral' && stored.record.updatedAt >= updatedAt) {
       return { id, status: 'superseded', record: stored.record };
     }
-    putRecord({ entity, record: payload } as EntityRecord);
+    putRecord({ entity, record: op === 'delete' ? { ...payload, deleted: true } : payload } as EntityRecord);
     return { id, status: 'accepted' };
   }
 

@@ -1,5 +1,7 @@
 import { create, type AxiosInstance } from 'axios';
 
+import { createEmitter, type Unsubscribe } from '@/utils/emitter';
+
 import { toApiError } from './apiError';
 import type { components, paths } from './schema';
 
@@ -39,16 +41,35 @@ export interface ApiClient {
   requestSignInCode(phone: string): Promise<void>;
   signIn(phone: string, code: string): Promise<SignInResponse>;
   authorize(token: string): AccountApi;
+  /** Calls `listener` when any route answers 401 to `token`. */
+  onUnauthorized(listener: (token: string) => void): Unsubscribe;
 }
 
 export function createApiClient(baseUrl: string): ApiClient {
-  const http = createHttpClient(baseUrl);
+  const refusedTokens = createEmitter<string>();
+
+  function createHttpClient(token?: string): AxiosInstance {
+    const client = create({
+      baseURL: baseUrl,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    client.interceptors.response.use(undefined, (error: unknown) => {
+      const apiError = toApiError(error);
+      if (token && apiError.status === 401) refusedTokens.emit(token);
+      throw apiError;
+    });
+    return client;
+  }
+
+  const http = createHttpClient();
   return {
     requestSignInCode: async (phone) => {
       await http.post('/auth/code', { phone });
     },
     signIn: async (phone, code) => (await http.post<SignInResponse>('/auth/verify', { phone, code })).data,
-    authorize: (token) => createAccountApi(createHttpClient(baseUrl, { Authorization: `Bearer ${token}` })),
+    authorize: (token) => createAccountApi(createHttpClient(token)),
+    onUnauthorized: refusedTokens.subscribe,
   };
 }
 
@@ -88,10 +109,4 @@ function createAccountApi(http: AxiosInstance): AccountApi {
       await http.post('/auth/sign-out');
     },
   };
-}
-
-function createHttpClient(baseURL: string, headers: Record<string, string> = {}): AxiosInstance {
-  const http = create({ baseURL, headers, timeout: REQUEST_TIMEOUT_MS });
-  http.interceptors.response.use(undefined, (error: unknown) => Promise.reject(toApiError(error)));
-  return http;
 }

@@ -29,7 +29,7 @@ export function RootNavigator(): ReactElement | null {
     case 'signedOut':
       return (
         <NavigationContainer theme={theme}>
-          <AuthNavigator />
+          <AuthNavigator session={session} />
         </NavigationContainer>
       );
     case 'signedIn':

@@ -21,26 +21,34 @@ export async function openAccountDatabase(
 }
 
 /** The account's database must be closed. */
-export async function deleteAccountStorage({ databases, files }: Services, phone: string): Promise<void> {
+export async function deleteAccountStorage(
+  { databases, files, notifications }: Services,
+  phone: string,
+): Promise<void> {
+  // The database is first: after an interruption, the next launch finds it missing and deletes the rest.
+  await databases.delete(getDatabaseName(phone));
   await files.deleteDirectory(getStorageName(phone));
   await files.clearCaches();
-  await databases.delete(getDatabaseName(phone));
+  await notifications.clearAll();
 }
 
-/** Opens the database of the user who has just signed in, and records that user as its owner. */
-export async function claimAccountDatabase(services: Services, signIn: SignInResponse): Promise<Database> {
+/** Records the user who has just signed in as the owner of their number's database. */
+export async function claimAccountStorage(services: Services, signIn: SignInResponse): Promise<void> {
   const { phone } = signIn.user;
-  const database = await openAccountDatabase(services, phone);
-  const { userId, epoch } = await database.read(getSyncState);
+  const { userId, epoch } = await runAccountTransaction(services, phone, getSyncState);
   // Within one epoch, a number changes its user id only when its account was deleted.
   const belongsToDeletedAccount = userId !== signIn.user.id && epoch === signIn.epoch;
-  if (belongsToDeletedAccount) {
-    await database.close();
-    await deleteAccountStorage(services, phone);
-    return claimAccountDatabase(services, signIn);
-  }
-  await database.write((transaction) => assignOwner(transaction, signIn));
-  return database;
+  if (belongsToDeletedAccount) await deleteAccountStorage(services, phone);
+  await runAccountTransaction(services, phone, (transaction) => assignOwner(transaction, signIn));
+}
+
+async function runAccountTransaction<Result>(
+  services: Services,
+  phone: string,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const database = await openAccountDatabase(services, phone);
+  return database.write(operation).finally(() => database.close());
 }
 
 async function assignOwner(
@@ -52,9 +60,12 @@ async function assignOwner(
   if (previous.userId !== null && previous.userId !== user.id) {
     await transaction.run('profile', 'UPDATE profiles SET id = ?', [user.id]);
     await transaction.run('notificationPrefs', 'UPDATE notification_prefs SET id = ?', [user.id]);
-    await transaction.run('pendingChange', 'DELETE FROM pending_changes');
-    await prepareFullResync(transaction);
+    await transaction.run('referral', 'DELETE FROM referrals');
+    await transaction.run('pendingChange', 'DELETE FROM pending_changes WHERE recordId = ?', [
+      previous.userId,
+    ]);
   }
+  if (previous.epoch !== epoch) await prepareFullResync(transaction);
   await updateSyncState(transaction, {
     userId: user.id,
     epoch,

@@ -1,18 +1,21 @@
 import type { Services } from '@/services/services';
-import type { Database } from '@/storage/database';
 import { getSyncState } from '@/storage/repositories/syncState';
 import { createSerialQueue } from '@/utils/concurrency';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 
 import { startAccount, type Account } from './account';
-import { claimAccountDatabase, deleteAccountStorage, openAccountDatabase } from './accountStorage';
-import { deleteSession, loadSession, saveSession } from './storedSession';
+import { claimAccountStorage, deleteAccountStorage, openAccountDatabase } from './accountStorage';
+import { deleteSession, loadSession, saveSession, type StoredSession } from './storedSession';
+
+export type SignedOutState =
+  | { readonly status: 'signedOut'; readonly reason: 'noSession' | 'accountDeleted' }
+  /** The server refused the token of the account whose number is `phone`. */
+  | { readonly status: 'signedOut'; readonly reason: 'expired'; readonly phone: string };
 
 export type SessionState =
   | { readonly status: 'restoring' }
   | { readonly status: 'restoreFailed' }
-  /** `expiredPhone` is the number of a session that the server ended. */
-  | { readonly status: 'signedOut'; readonly expiredPhone: string | null }
+  | SignedOutState
   | { readonly status: 'signedIn'; readonly account: Account };
 
 /** Owns the one open account, which the screens and the background task share. */
@@ -31,6 +34,7 @@ export function createSessionManager(services: Services): SessionManager {
   const stateChanges = createEmitter();
   const enqueueTransition = createSerialQueue();
   let state: SessionState = { status: 'restoring' };
+  let activeToken: string | null = null;
 
   function setState(nextState: SessionState): void {
     state = nextState;
@@ -42,72 +46,82 @@ export function createSessionManager(services: Services): SessionManager {
     return state.account;
   }
 
-  function activateAccount(
-    session: { userId: string; phone: string; token: string },
-    database: Database,
-  ): void {
-    const onUnauthorized = (): void => void enqueueTransition(expireSession);
-    setState({
-      status: 'signedIn',
-      account: startAccount(services, { ...session, database, onUnauthorized }),
-    });
-  }
+  async function openSession(session: StoredSession | null): Promise<void> {
+    if (!session) return setState({ status: 'signedOut', reason: 'noSession' });
+    const { userId, phone, token } = session;
+    const database = await openAccountDatabase(services, phone);
+    const { userId: ownerId } = await database.read(getSyncState);
+    if (token && ownerId === userId) {
+      activeToken = token;
+      const onUnauthorized = (): void => handleUnauthorized(token);
+      const account = startAccount(services, { userId, phone, token, database, onUnauthorized });
+      return setState({ status: 'signedIn', account });
+    }
 
-  async function openStoredSession(): Promise<void> {
-    const session = await loadSession(services);
-    if (!session?.token) return setState({ status: 'signedOut', expiredPhone: session?.phone ?? null });
-
-    const database = await openAccountDatabase(services, session.phone);
-    const { userId } = await database.read(getSyncState);
-    if (userId === session.userId) return activateAccount({ ...session, token: session.token }, database);
-
-    // The iOS keychain outlives an uninstall, so a token can be found without its database.
     await database.close();
-    await deleteSession(services);
-    setState({ status: 'signedOut', expiredPhone: null });
+    if (ownerId !== null) return setState({ status: 'signedOut', reason: 'expired', phone });
+    // The database is new: the iOS keychain outlived an uninstall, or a sign-out was interrupted.
+    await deleteLocalData(phone);
+    setState({ status: 'signedOut', reason: 'noSession' });
   }
 
   async function restoreSession(): Promise<void> {
     if (state.status === 'signedIn' || state.status === 'signedOut') return;
-    // A storage error must not sign the user out: the next attempt may succeed.
-    await openStoredSession().catch(() => setState({ status: 'restoreFailed' }));
+    try {
+      await openSession(await loadSession(services));
+    } catch {
+      // A storage error must not sign the user out: the next attempt may succeed.
+      setState({ status: 'restoreFailed' });
+    }
   }
 
   async function signIn(phone: string, code: string): Promise<void> {
+    if (state.status === 'signedIn') throw new Error('status must not be signedIn');
     const response = await services.api.signIn(phone, code);
     const session = { userId: response.user.id, phone: response.user.phone, token: response.token };
+    await claimAccountStorage(services, response);
     await saveSession(services, session);
-    activateAccount(session, await claimAccountDatabase(services, response));
+    await openSession(session);
   }
 
-  async function expireSession(): Promise<void> {
-    if (state.status !== 'signedIn') return;
-    const { account } = state;
-    setState({ status: 'signedOut', expiredPhone: account.phone });
+  function handleUnauthorized(token: string): void {
+    // If the token cannot be removed from storage, the server refuses it again at the next launch.
+    enqueueTransition(() => expireSession(token)).catch(() => undefined);
+  }
+
+  async function expireSession(token: string): Promise<void> {
+    // A late response to an earlier session's request must not end the current one.
+    if (state.status !== 'signedIn' || token !== activeToken) return;
+    await closeAccount(state.account, { status: 'signedOut', reason: 'expired', phone: state.account.phone });
+  }
+
+  async function closeAccount(account: Account, nextState: SignedOutState): Promise<void> {
+    setState(nextState);
     await account.close();
     await saveSession(services, { userId: account.userId, phone: account.phone, token: null });
   }
 
-  async function removeLocalAccount(): Promise<void> {
-    const account = getAccount();
-    setState({ status: 'signedOut', expiredPhone: null });
-    await account.close();
-    await deleteAccountStorage(services, account.phone);
+  async function deleteLocalData(phone: string): Promise<void> {
+    await deleteAccountStorage(services, phone);
     await deleteSession(services);
   }
 
   async function signOut(): Promise<void> {
+    const account = getAccount();
     // Signing out works offline too; the token is then deleted from this device without being revoked.
-    getAccount()
-      .api.signOut()
-      .catch(() => undefined);
-    await removeLocalAccount();
+    account.api.signOut().catch(() => undefined);
+    await closeAccount(account, { status: 'signedOut', reason: 'noSession' });
+    await deleteLocalData(account.phone);
   }
 
   async function deleteAccount(code: string): Promise<void> {
-    await getAccount().api.deleteAccount(code);
-    await removeLocalAccount();
+    const account = getAccount();
+    await account.api.deleteAccount(code);
+    await closeAccount(account, { status: 'signedOut', reason: 'accountDeleted' });
+    await deleteLocalData(account.phone);
   }
+
+  services.api.onUnauthorized(handleUnauthorized);
 
   return {
     getState: () => state,

@@ -6,7 +6,7 @@ export interface StoredSession {
   readonly userId: string;
   /** E.164. */
   readonly phone: string;
-  /** Null after the server refused the token. The account's data then waits for the same user. */
+  /** Null once the session has ended. Any data that is left waits for the same user. */
   readonly token: string | null;
 }
 

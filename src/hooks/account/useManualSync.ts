@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 
+import { useFeedback } from '../useFeedback';
 import { useAccount } from '../useSession';
 
 interface ManualSync {
@@ -11,7 +12,8 @@ interface ManualSync {
 }
 
 export function useManualSync(): ManualSync {
-  const { sync } = useAccount();
+  const { photos, sync } = useAccount();
+  const { runAction } = useFeedback();
   const { showSnackbar } = useSnackbar();
   const [isSyncing, setIsSyncing] = useState(false);
 
@@ -19,9 +21,8 @@ export function useManualSync(): ManualSync {
     setIsSyncing(true);
     await sync.syncNow();
     setIsSyncing(false);
-    if (!sync.getActivity().isConnected) {
-      showSnackbar({ message: 'You’re offline. Sync will start when you’re connected.' });
-    }
+    if (sync.getActivity().isConnected) runAction(photos.retryUploads);
+    else showSnackbar({ message: 'You’re offline. Sync will start when you’re connected.' });
   }
 
   return { isSyncing, startSync };

@@ -1,4 +1,8 @@
 export type SettingsRoutes = {
   AccountDetails: undefined;
+  RejectedChanges: undefined;
   Referral: undefined;
+  ReferralCode: undefined;
+  DeleteAccount: undefined;
+  DeleteAccountCode: undefined;
 };

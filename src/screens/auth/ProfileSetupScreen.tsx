@@ -1,25 +1,36 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/hooks/useForm';
-import { useAccount } from '@/hooks/useSession';
-import { getPhoneCountry } from '@/models/phone';
-import { profileFormSchema } from '@/models/profile';
-import { useSaveProfileMutation } from '@/store/profileApi';
+import { useProfileSetupForm } from '@/hooks/account/useProfileSetupForm';
+import { useSignOut } from '@/hooks/account/useSignOut';
+
+import { ProfileFields } from './ProfileFields';
+import { VerifiedPhoneRow } from './VerifiedPhoneRow';
 
 export function ProfileSetupScreen(): ReactElement {
-  const { phone } = useAccount();
-  const [saveProfile] = useSaveProfileMutation();
-  const form = useForm({
-    initialValues: { displayName: '', keeperNumber: '', country: getPhoneCountry(phone) },
-    schema: profileFormSchema,
-    onSubmit: (profile) => saveProfile(profile).unwrap(),
-  });
+  const form = useProfileSetupForm();
+  const requestSignOut = useSignOut();
+
   return (
     <FormScreen {...form} title="Set up your profile" submitLabel="Continue">
-      <TextField name="displayName" label="Name" autoCapitalize="words" />
-      <TextField name="keeperNumber" label="Keeper number" isOptional />
+      <Card>
+        <VerifiedPhoneRow
+          action={<Button label="Sign out" variant="text" size="small" onPress={requestSignOut} />}
+        />
+      </Card>
+      <ProfileFields />
+      <TextField
+        name="referralCode"
+        label="Referral code"
+        isOptional
+        hint="If another keeper invited you to Equistre."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
     </FormScreen>
   );
 }

@@ -1,25 +1,58 @@
 import type { ReactElement } from 'react';
 
-import { FormScreen } from '@/components/form/FormScreen';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { Banner, type BannerProps } from '@/components/feedback/Banner';
+import { FormErrorBanner } from '@/components/form/FormErrorBanner';
+import { FormScrollView } from '@/components/form/FormScrollView';
 import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/hooks/useForm';
-import { useServices } from '@/hooks/useServices';
-import { phoneFormSchema, toCountryCode } from '@/models/phone';
+import { Screen } from '@/components/layout/Screen';
+import { usePhoneForm } from '@/hooks/account/usePhoneForm';
+import { extractPhoneCountry } from '@/models/phone';
 import type { AuthScreenProps } from '@/navigation/routes';
+import type { SignedOutState } from '@/session/sessionManager';
 
-export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
-  const { api, regionCode } = useServices();
-  const form = useForm({
-    initialValues: { country: toCountryCode(regionCode), number: '' },
-    schema: phoneFormSchema,
-    onSubmit: async (phone) => {
-      await api.requestSignInCode(phone);
-      navigation.navigate('SignInCode', { phone });
-    },
-  });
+import { CountryButton } from './CountryButton';
+import { WelcomeHeader } from './WelcomeHeader';
+
+const NOTICES: Readonly<Record<SignedOutState['reason'], BannerProps | null>> = {
+  noSession: null,
+  expired: {
+    icon: 'account-lock-outline',
+    title: 'Please sign in again',
+    body: 'Your session has ended. Changes that haven’t synced are kept on this phone.',
+  },
+  accountDeleted: { icon: 'check-circle-outline', title: 'Your account has been deleted' },
+};
+
+type Props = AuthScreenProps<'Welcome'> & { readonly session: SignedOutState };
+
+export function WelcomeScreen({ navigation, session }: Props): ReactElement {
+  const { formik, submitError } = usePhoneForm(session.reason === 'expired' ? session.phone : '', (phone) =>
+    navigation.navigate('SignInCode', { phone }),
+  );
+  const notice = NOTICES[session.reason];
+
   return (
-    <FormScreen {...form} title="Equistre" submitLabel="Send code">
-      <TextField name="number" label="Phone number" inputMode="tel" />
-    </FormScreen>
+    <Screen extendsUnderStatusBar>
+      <FormScrollView formik={formik}>
+        <WelcomeHeader />
+        {submitError ? <FormErrorBanner title={submitError} /> : notice && <Banner {...notice} />}
+        <TextField
+          name="number"
+          label="Phone number"
+          leading={<CountryButton name="country" variant="callingCode" />}
+          inputMode="tel"
+          autoComplete="tel"
+          returnKeyType="send"
+          onChangeText={(number) => formik.setValues(extractPhoneCountry({ ...formik.values, number }))}
+          onSubmitEditing={formik.submitForm}
+        />
+        <Button label="Send code" isLoading={formik.isSubmitting} onPress={formik.handleSubmit} />
+        <Text variant="caption" tone="neutral" align="center">
+          We’ll text you a 6-digit code.{'\n'}Numbers from any country work.
+        </Text>
+      </FormScrollView>
+    </Screen>
   );
 }

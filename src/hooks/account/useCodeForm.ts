@@ -1,0 +1,57 @@
+import type { FormikContextType } from 'formik';
+
+import { hasErrorCode } from '@/api/apiError';
+import { codeFormSchema } from '@/models/phone';
+
+import type { RequestSubject } from './requestErrorMessage';
+import { useCountdown } from './useCountdown';
+import { useRequest } from './useRequest';
+import { useFeedback } from '../useFeedback';
+import { useForm } from '../useForm';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export interface CodeFormOptions {
+  readonly subject: RequestSubject;
+  readonly requestCode: () => Promise<void>;
+  readonly verifyCode: (code: string) => Promise<void>;
+}
+
+interface CodeForm {
+  readonly formik: FormikContextType<{ code: string }>;
+  readonly isPending: boolean;
+  readonly errorMessage: string | null;
+  readonly resendDelaySeconds: number;
+  readonly resendCode: () => Promise<void>;
+}
+
+/** The entry of a one-time code that has just been sent. */
+export function useCodeForm({ subject, requestCode, verifyCode }: CodeFormOptions): CodeForm {
+  const { showSuccess } = useFeedback();
+  const { isPending, errorMessage, runRequest } = useRequest(subject);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+
+  const { formik } = useForm({
+    initialValues: { code: '' },
+    schema: codeFormSchema,
+    onSubmit: ({ code }, _values, { resetForm }) =>
+      runRequest(() =>
+        verifyCode(code).catch((error: unknown) => {
+          // After a lost connection the same code can be submitted again.
+          if (!hasErrorCode(error, 'unreachable')) resetForm();
+          throw error;
+        }),
+      ),
+  });
+
+  function resendCode(): Promise<void> {
+    return runRequest(async () => {
+      await requestCode();
+      formik.resetForm();
+      restartCountdown();
+      showSuccess('New code sent');
+    });
+  }
+
+  return { formik, isPending, errorMessage, resendDelaySeconds: remainingSeconds, resendCode };
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
+import type { Profile } from '@/models/records';
+import { useGetProfileQuery } from '@/store/profileApi';
+
+import { ProfileFields } from '../auth/ProfileFields';
+import { VerifiedPhoneRow } from '../auth/VerifiedPhoneRow';
+import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
+
+export function AccountDetailsScreen(): ReactElement {
+  const query = useGetProfileQuery();
+  return (
+    <ScreenQueryBoundary query={query} recordName="profile">
+      {(profile) => <AccountDetailsForm profile={profile} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+function AccountDetailsForm({ profile }: { readonly profile: Profile }): ReactElement {
+  const navigation = useNavigation();
+  const { formProps } = useProfileForm(profile, navigation.goBack);
+
+  return (
+    <FormScreen {...formProps} title="Account details" submitLabel="Save details">
+      <Card>
+        <VerifiedPhoneRow />
+      </Card>
+      <ProfileFields />
+    </FormScreen>
+  );
+}
