@@ -1,7 +1,8 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
-import { createApiClient, type AccountApi, type Change } from '@/api/apiClient';
+import { createApiClient, type AccountApi } from '@/api/apiClient';
 import { WRITABLE_ENTITIES } from '@/models/records';
+import { buildChange } from '@/test/buildChange';
 import type { RecordSet } from '@/test/testDatabase';
 
 import { API_URL } from './environment';
@@ -14,8 +15,8 @@ export function createPhoneNumber() {
 }
 
 /** Returns the code in the latest text message that the dev server sent to `phone`. */
-export async function readSmsCode(phone: string) {
-  const response = await fetch(`${API_URL}/dev/sms?to=${encodeURIComponent(phone)}`);
+export async function readSmsCode(phone: string, apiUrl = API_URL) {
+  const response = await fetch(`${apiUrl}/dev/sms?to=${encodeURIComponent(phone)}`);
   const { messages }: { messages: { text: string }[] } = await response.json();
   const code = messages.at(-1)?.text.match(/\d{6}/)?.[0];
   if (!code) throw new Error(`No code was sent to ${phone}`);
@@ -24,17 +25,7 @@ export async function readSmsCode(phone: string) {
 
 export async function pushRecords(api: AccountApi, records: RecordSet) {
   const changes = WRITABLE_ENTITIES.flatMap((entity) =>
-    (records[entity] ?? []).map(
-      (payload) =>
-        ({
-          id: randomUUID(),
-          entity,
-          recordId: payload.id,
-          op: payload.deleted ? 'delete' : 'upsert',
-          payload,
-          updatedAt: payload.updatedAt,
-        }) as Change,
-    ),
+    (records[entity] ?? []).map((payload) => buildChange(entity, payload)),
   );
   for (let start = 0; start < changes.length; start += PUSH_BATCH_SIZE) {
     const { results } = await api.pushChanges(changes.slice(start, start + PUSH_BATCH_SIZE));
