@@ -37,7 +37,7 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
   const { api, database, network, photoStore, sync, onUnauthorized } = dependencies;
   const enqueueDownload = createSerialQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
+  let retryCount = 0;
   let isStopped = false;
 
   const requestTransfer = coalesceCalls(async () => {
@@ -47,13 +47,10 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
       if (isStopped || !(await network.isConnected())) return;
       await uploadDuePhotos();
       await downloadAbsentPhotos();
-      failureCount = 0;
-      await scheduleUploadRetry();
+      await scheduleRemainingWork();
     } catch (error) {
-      if (isStopped) return;
-      if (hasHttpStatus(error, 401)) return onUnauthorized();
-      failureCount += 1;
-      scheduleTransfer(getRetryDelayMs(failureCount));
+      if (!isStopped && hasHttpStatus(error, 401)) onUnauthorized();
+      else scheduleRetry(getRetryDelayMs(retryCount + 1));
     }
   });
 
@@ -64,14 +61,11 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
   }
 
   async function downloadAbsentPhotos(): Promise<void> {
-    let deferredError: unknown;
     for (const key of await database.read(listAbsentPhotoKeys)) {
       await downloadPhoto(key).catch((error: unknown) => {
         if (!isPhotoSpecificError(error)) throw error;
-        deferredError = error;
       });
     }
-    if (deferredError) throw deferredError;
   }
 
   function downloadPhoto(key: string): Promise<void> {
@@ -88,14 +82,21 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
     });
   }
 
-  async function scheduleUploadRetry(): Promise<void> {
+  async function scheduleRemainingWork(): Promise<void> {
     const uploads = await database.read(listPendingUploads);
-    if (uploads.length === 0) return;
-    scheduleTransfer(Math.min(...uploads.map((upload) => getUploadDelayMs(upload, new Date()))));
+    const delaysMs = uploads.map((upload) => getUploadDelayMs(upload, new Date()));
+    // No push message announces an upload, so a photo that the server lacks is polled for as well.
+    const absentKeys = await database.read(listAbsentPhotoKeys);
+    if (absentKeys.length > 0) delaysMs.push(getRetryDelayMs(retryCount + 1));
+    if (delaysMs.length > 0) scheduleRetry(Math.min(...delaysMs));
   }
 
-  function scheduleTransfer(delayMs: number): void {
-    if (!isStopped) timer = setTimeout(() => void requestTransfer(), delayMs);
+  function scheduleRetry(delayMs: number): void {
+    if (isStopped) return;
+    timer = setTimeout(() => {
+      retryCount += 1;
+      void requestTransfer();
+    }, delayMs);
   }
 
   async function retryUploads(): Promise<void> {
@@ -105,7 +106,9 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
 
   const subscriptions = [
     database.onChange((topics) => {
-      if (topics.includes('horse') || topics.includes('prescription')) void requestTransfer();
+      if (!topics.includes('horse') && !topics.includes('prescription')) return;
+      retryCount = 0;
+      void requestTransfer();
     }),
     sync.onSynced(() => void requestTransfer()),
     network.onChange((isConnected) => {

@@ -7,6 +7,7 @@ import { foldText } from '@/utils/text';
 import type { SqlReader, Transaction } from '../database';
 import { deleteRecords, selectRecords } from '../records';
 
+const MAX_RECENT_ACT_COUNT = 2000;
 const MAX_RECENT_PRODUCT_COUNT = 6;
 
 async function selectCareActs(
@@ -41,8 +42,10 @@ export async function listRecentProducts(reader: SqlReader, kind: CareKind): Pro
   // With max(), SQLite takes the other columns from the row that holds the maximum.
   const rows = await reader.getAll<RecentProduct>(
     `SELECT product, dose, practitioner FROM (
-       SELECT product, dose, practitioner, max(date || updatedAt) AS lastUse FROM visible_care_acts
-       WHERE kind = ? AND product IS NOT NULL
+       SELECT product, dose, practitioner, max(date || updatedAt) AS lastUse FROM (
+         SELECT * FROM visible_care_acts WHERE kind = ? AND product IS NOT NULL
+         ORDER BY date DESC LIMIT ${MAX_RECENT_ACT_COUNT}
+       )
        GROUP BY product
      )
      ORDER BY lastUse DESC LIMIT ${MAX_RECENT_PRODUCT_COUNT}`,
