@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
@@ -7,6 +8,7 @@ import type { ChoiceProps, ChoiceValue } from './choice';
 type Props<Value extends ChoiceValue> = ChoiceProps<Value> & {
   /** See `ChipRow`. */
   readonly isScrollable?: boolean;
+  readonly scrollViewRef?: Ref<ScrollView>;
   /** Further chips after the options, such as "Add a place". */
   readonly children?: ReactNode;
 };
@@ -17,10 +19,11 @@ export function ChipGroup<Value extends ChoiceValue>({
   value,
   onChange,
   isScrollable,
+  scrollViewRef,
   children,
 }: Props<Value>): ReactElement {
   return (
-    <ChipRow role="radiogroup" aria-label={label} isScrollable={isScrollable}>
+    <ChipRow role="radiogroup" aria-label={label} isScrollable={isScrollable} scrollViewRef={scrollViewRef}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}

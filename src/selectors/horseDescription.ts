@@ -4,11 +4,11 @@ import type { Place } from '@/models/records';
 import { formatAge, formatDate, formatRelativeDayInSentence } from '@/utils/dateFormat';
 import { formatCount, formatNameList } from '@/utils/text';
 
-/** Returns, for example, "Gelding · 9 years · Selle Français · Bay". A deceased horse's age stops at its death. */
+/** Returns, for example, "Gelding · 9 years · Selle Français". A deceased horse's age stops at its death. */
 export function describeHorse(horse: HorseWithStatus, now: Date): string {
   const diedAt = horse.isDeceased ? horse.lastMovementAt : null;
   const age = horse.birthDate && formatAge(horse.birthDate, diedAt ?? now);
-  return [HORSE_SEX_LABELS[horse.sex], age, horse.breed, horse.colour].filter(Boolean).join(' · ');
+  return [HORSE_SEX_LABELS[horse.sex], age, horse.breed].filter(Boolean).join(' · ');
 }
 
 /** Returns, for example, "River Meadow since today". */

@@ -7,7 +7,6 @@ import { Divider } from '@/components/Divider';
 import { Text } from '@/components/Text';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { TextField } from '@/components/form/TextField';
 import { Column } from '@/components/layout/Column';
 import { useNow } from '@/hooks/useNow';
 import type { HorseFormValues } from '@/models/horseForm';
@@ -19,6 +18,7 @@ import { useListPlacesQuery } from '@/store/placesApi';
 import { createThemedStyles } from '@/theme';
 import { parseDateString, toDateString } from '@/utils/dates';
 
+import { CounterpartField } from '../movements/CounterpartField';
 import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
 
 const NO_ENTRY_OPTION = { value: null, label: 'Not now' };
@@ -72,13 +72,7 @@ export function FirstEntryFields(): ReactElement {
         <>
           <ChipsField name="reason" label="Reason" options={REASON_OPTIONS} onChange={handleReasonChange} />
           <DateTimeField name="at" label="Here since" maximumDate={getMaxMovementTime(now)} />
-          <TextField
-            name="counterpart"
-            label="Origin"
-            isOptional
-            autoCapitalize="words"
-            returnKeyType="done"
-          />
+          <CounterpartField type="entry" />
         </>
       ) : null}
     </>

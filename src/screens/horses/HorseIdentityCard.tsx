@@ -1,21 +1,41 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { Column } from '@/components/layout/Column';
 import { formatMicrochip } from '@/models/horse';
 import type { Horse } from '@/models/records';
 import { createThemedStyles } from '@/theme';
+import { formatLongDate } from '@/utils/dateFormat';
 
+/** Shows the two identifiers. The other details are collapsed, to leave room for the horse's records. */
 export function HorseIdentityCard({ horse }: { readonly horse: Horse }): ReactElement {
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <LabelledValue label="ID number" value={horse.idNumber} />
-        <LabelledValue label="Microchip" value={horse.microchip && formatMicrochip(horse.microchip)} />
-      </View>
-      {horse.ownerDetails ? <LabelledValue label="Owner" value={horse.ownerDetails} /> : null}
+      <Column gap="sm" style={styles.values}>
+        <View style={styles.identifiers}>
+          <LabelledValue label="ID number" value={horse.idNumber} />
+          <LabelledValue label="Microchip" value={horse.microchip && formatMicrochip(horse.microchip)} />
+        </View>
+        {isExpanded && (
+          <>
+            <LabelledValue label="Birth date" value={horse.birthDate && formatLongDate(horse.birthDate)} />
+            <LabelledValue label="Colour" value={horse.colour} />
+            <LabelledValue label="Owner" value={horse.ownerDetails} />
+          </>
+        )}
+      </Column>
+      <IconButton
+        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        label={isExpanded ? 'Fewer details' : 'More details'}
+        color="textMuted"
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      />
     </Card>
   );
 }
@@ -37,7 +57,9 @@ function LabelledValue({ label, value }: LabelledValueProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  values: { flex: 1, paddingLeft: spacing.card, paddingVertical: spacing.md },
+  identifiers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
+  toggle: { marginTop: spacing.sm },
 }));

@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 
-import { ChipGroup } from '@/components/ChipGroup';
 import { SearchBar } from '@/components/SearchBar';
 import { Column } from '@/components/layout/Column';
 import { useScrollProps } from '@/components/layout/useScrollProps';
@@ -15,6 +14,7 @@ import type { Place } from '@/models/records';
 import { findMicrochipDuplicates } from '@/selectors/duplicateMicrochips';
 import { createThemedStyles } from '@/theme';
 
+import { HorseFilterChips } from './HorseFilterChips';
 import { HorseListEmptyState } from './HorseListEmptyState';
 import { HorseListItem } from './HorseListItem';
 
@@ -54,13 +54,7 @@ export function HorseList({ horses, places, conflictedHorseIds, nextActsByHorseI
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ChipGroup
-          isScrollable
-          label="Filter horses"
-          options={filterOptions}
-          value={filter}
-          onChange={setFilter}
-        />
+        <HorseFilterChips options={filterOptions} value={filter} onChange={setFilter} />
       </Column>
       <FlatList
         {...scrollProps}

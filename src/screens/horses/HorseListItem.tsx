@@ -10,6 +10,7 @@ import type { NextAct } from '@/models/planner/plannedAct';
 
 import { getHorseStatusIcon } from './horseStatusIcon';
 import { NextActLine } from '../planner/NextActLine';
+import { NeedsReviewLine } from '../register/NeedsReviewLine';
 import { HorseAvatar } from '../shared/HorseAvatar';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
@@ -54,11 +55,7 @@ export const HorseListItem = memo(function HorseListItem({
         {horse.isDeceased ? 'Deceased' : (placeName ?? 'Not present')}
       </IconText>
       {!horse.isDeceased && <NextActLine act={nextAct} now={now} />}
-      {needsReview && (
-        <IconText icon="alert" tone="danger">
-          Needs review
-        </IconText>
-      )}
+      {needsReview && <NeedsReviewLine />}
     </ListRow>
   );
 });

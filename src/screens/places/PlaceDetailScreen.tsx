@@ -13,6 +13,7 @@ import { useGetPlaceQuery } from '@/store/placesApi';
 import { PlaceOverview } from './PlaceOverview';
 import { PresentHorseList } from './PresentHorseList';
 import { SelectionActionBar } from './SelectionActionBar';
+import { PlaceMovementList } from '../register/PlaceMovementList';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 import { TabbedDetailScreen } from '../shared/TabbedDetailScreen';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
@@ -90,7 +91,7 @@ function PlaceDetail({ place, presentHorses }: PlaceDetailProps): ReactElement {
             onRecordEntry={openEntryForm}
           />
         ) : (
-          listHeader
+          <PlaceMovementList placeId={place.id} header={listHeader} />
         )
       }
     </TabbedDetailScreen>

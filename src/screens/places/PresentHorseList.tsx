@@ -64,7 +64,7 @@ function EmptyPlaceState({ place, onRecordEntry }: Pick<Props, 'place' | 'onReco
   return (
     <EmptyState
       {...stateProps}
-      message="Record an entry when horses arrive here."
+      message="Record an entry when horses arrive."
       action={{ label: 'Record entry', icon: 'login', onPress: onRecordEntry }}
     >
       <Button
