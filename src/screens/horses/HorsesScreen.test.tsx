@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildHorse, buildMovement, buildPlannedAct } from '@/test/builders';
+import { fillField, pressButton, renderApp } from '@/test/renderApp';
+import { bijou, eclair, meadow, yardRecords } from '@/test/yardRecords';
+
+const duplicateRecords = { horse: [eclair, buildHorse({ name: 'Eden', microchip: eclair.microchip })] };
+
+function queryRow(horseName: string) {
+  return screen.queryByRole('button', { name: new RegExp(`^${horseName}`) });
+}
+
+describe('Horses', () => {
+  it('offers to add a horse when there is none', async () => {
+    await renderApp();
+
+    expect(screen.getByText('No horses yet')).toBeOnTheScreen();
+  });
+
+  it('shows a horse’s place and next act', async () => {
+    await renderApp({ ...yardRecords, plannedAct: [buildPlannedAct({ horseIds: [bijou.id] })] });
+
+    expect(queryRow('Bijou')).toHaveTextContent(/Main Barn.*Farrier · Tomorrow/);
+  });
+
+  it.each([
+    ['Record exit for Bijou', 'Save exit'],
+    ['Record entry for Caramel', 'Save entry'],
+  ])('opens the matching form from "%s"', async (rowButtonName, expectedButtonName) => {
+    await renderApp(yardRecords);
+
+    await pressButton(rowButtonName);
+
+    expect(screen.getByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
+  });
+
+  it('lists only the horses of the selected place', async () => {
+    await renderApp(yardRecords);
+
+    await pressButton('Main Barn 2', 'radio');
+
+    expect(queryRow('Bijou')).toBeOnTheScreen();
+    expect(queryRow('Caramel')).toBeNull();
+  });
+
+  it('names a match that the filter hides', async () => {
+    await renderApp(yardRecords);
+    await pressButton('Not present 1', 'radio');
+
+    await fillField('Search horses', 'bij');
+
+    expect(screen.getByText('Bijou is among your other horses.')).toBeOnTheScreen();
+  });
+
+  it('offers to show a deceased horse that is the only match', async () => {
+    await renderApp(yardRecords);
+    await fillField('Search horses', 'uly');
+
+    await pressButton('Show deceased');
+
+    expect(queryRow('Ulysse')).toHaveTextContent(/Deceased/);
+  });
+
+  it('flags a horse with two entries in a row', async () => {
+    const secondEntry = buildMovement({ horseId: bijou.id, placeId: meadow.id, sequenceNumber: 2 });
+
+    await renderApp({ ...yardRecords, movement: [...yardRecords.movement, secondEntry] });
+
+    expect(queryRow('Bijou')).toContainElement(screen.getByText('Needs review'));
+  });
+
+  it('flags both horses that share a microchip', async () => {
+    await renderApp(duplicateRecords);
+
+    expect(screen.getAllByText('Needs review')).toHaveLength(2);
+  });
+});
+
+describe('Horse detail', () => {
+  it('opens the other horse that has the same microchip', async () => {
+    await renderApp(duplicateRecords);
+    await pressButton(/^Eden/);
+
+    await pressButton('Open the other');
+
+    expect(screen.getByText(/^Eden has the same microchip/)).toBeOnTheScreen();
+  });
+
+  it('clears the flag once a duplicate microchip is corrected', async () => {
+    await renderApp(duplicateRecords);
+    await pressButton(/^Eden/);
+
+    await pressButton('Edit this horse');
+    await fillField('Microchip', '040098100111917');
+    await pressButton('Save');
+
+    expect(screen.getByText('040 098 100 111 917')).toBeOnTheScreen();
+    expect(screen.queryByText('Needs review')).toBeNull();
+  });
+
+  it('keeps the summary mounted across a tab switch', async () => {
+    await renderApp({ horse: [{ ...bijou, ownerDetails: 'Marie Dupont' }] });
+    await pressButton(/^Bijou/);
+    await pressButton('More details');
+
+    await pressButton('Plan', 'tab');
+
+    expect(screen.getByRole('button', { name: 'Plan an act' })).toBeOnTheScreen();
+    expect(screen.getByText('Marie Dupont')).toBeOnTheScreen();
+  });
+
+  it('offers no movement for a deceased horse', async () => {
+    await renderApp(yardRecords);
+    await pressButton('Show deceased', 'radio');
+
+    await pressButton(/^Ulysse/);
+
+    expect(screen.getByText('Deceased · 1 Jan 2026')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Record entry' })).toBeNull();
+  });
+});
