@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import type { PermissionStatus } from '@/services/permission';
 
 import { useServices } from './useServices';
+import { useAccount } from './useSession';
 
 interface ReminderPermission {
   /** Null until the system has answered. */
@@ -14,6 +15,7 @@ interface ReminderPermission {
 
 export function useReminderPermission(): ReminderPermission {
   const { appState, notifications } = useServices();
+  const { reminders } = useAccount();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   // The status changes on other screens and in the system settings.
@@ -29,6 +31,7 @@ export function useReminderPermission(): ReminderPermission {
     if (status !== 'undetermined') return;
     // The act is saved whatever happens to the request.
     setStatus(await notifications.requestPermission().catch(() => status));
+    await reminders.reconcileNow();
   }
 
   return { status, requestPermission };

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@/utils/dates';
 
-import type { Entity, NotificationPrefs, RecordFields } from './records';
+import type { Entity, NotificationPrefs, PlannedAct, RecordFields } from './records';
 
 export type NotificationType = 'reminder' | 'sync' | 'referral';
 
@@ -14,6 +14,11 @@ export interface AppNotification {
   readonly targetId: string | null;
   readonly createdAt: Timestamp;
   readonly read: boolean;
+}
+
+export interface NotificationWithAct extends AppNotification {
+  /** The current state of a reminder's act, even if it was deleted. */
+  readonly act: PlannedAct | undefined;
 }
 
 export const DEFAULT_NOTIFICATION_PREFS: RecordFields<NotificationPrefs> = {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/Icon';
 import { TabBarIcon } from '@/components/layout/TabBarIcon';
 import { useTabBarOptions } from '@/components/layout/useTabBarOptions';
+import { useOpenPressedReminder } from '@/hooks/planner/useOpenPressedReminder';
 import { HorsesScreen } from '@/screens/horses/HorsesScreen';
 import { PlacesScreen } from '@/screens/places/PlacesScreen';
 import { PlannerScreen } from '@/screens/planner/PlannerScreen';
@@ -24,6 +25,7 @@ const TAB_ICONS: Readonly<Record<keyof TabParamList, IconName>> = {
 
 export function TabNavigator({ initialTab }: { readonly initialTab: keyof TabParamList }): ReactElement {
   const tabBarOptions = useTabBarOptions();
+  useOpenPressedReminder();
   return (
     <Tab.Navigator
       initialRouteName={initialTab}

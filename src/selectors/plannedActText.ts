@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns';
 
 import { isOverdue, type PlannedActWithHorses } from '@/models/planner/plannedAct';
+import { getFireAt } from '@/models/planner/reminder';
 import type { PlannedAct } from '@/models/records';
 import {
   formatDuration,
@@ -8,6 +9,7 @@ import {
   formatRelativeDayInSentence,
   formatTime,
 } from '@/utils/dateFormat';
+import type { Timestamp } from '@/utils/dates';
 import { formatNameList } from '@/utils/text';
 
 /** "Apollo and Bijou" or "Apollo, Bijou, Eden and 2 more". */
@@ -31,7 +33,20 @@ export function formatDue(act: PlannedAct, now: Date, hasDayHeading: boolean): s
 
 /** "Farrier tomorrow at 08:30" or "Farrier on 21 Jan at 08:30", as read at `now`. */
 export function formatReminderTitle({ title, dueAt }: PlannedAct, now: Date): string {
-  const day = formatRelativeDayInSentence(dueAt, now);
-  const hasDayName = Math.abs(differenceInCalendarDays(dueAt, now)) <= 1;
-  return `${title} ${hasDayName ? day : `on ${day}`} at ${formatTime(dueAt)}`;
+  return `${title} ${formatDayAndTime(dueAt, now)}`;
+}
+
+/** Tells the keeper when the reminder of an act being edited is due. */
+export function describeReminderTime(act: Pick<PlannedAct, 'dueAt' | 'remindMinutes'>, now: Date): string {
+  const fireAt = getFireAt(act);
+  if (Date.parse(act.dueAt) <= now.getTime()) return 'The due time has passed, so there will be no reminder.';
+  if (Date.parse(fireAt) <= now.getTime())
+    return 'That time has passed. An unsent reminder arrives when you save.';
+  return `You’ll be reminded ${formatDayAndTime(fireAt, now)}.`;
+}
+
+function formatDayAndTime(timestamp: Timestamp, now: Date): string {
+  const day = formatRelativeDayInSentence(timestamp, now);
+  const hasDayName = Math.abs(differenceInCalendarDays(timestamp, now)) <= 1;
+  return `${hasDayName ? day : `on ${day}`} at ${formatTime(timestamp)}`;
 }

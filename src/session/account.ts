@@ -1,6 +1,8 @@
 import type { AccountApi } from '@/api/apiClient';
+import { createReminderEngine, type ReminderEngine } from '@/reminders/reminderEngine';
 import type { Services } from '@/services/services';
 import type { Database } from '@/storage/database';
+import { restoreRevokedSuccessors } from '@/storage/repositories/plannedActStatus';
 import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
 import { startAccountPhotos, type AccountPhotos } from './accountPhotos';
@@ -13,8 +15,10 @@ export interface Account {
   readonly api: AccountApi;
   readonly sync: SyncEngine;
   readonly photos: AccountPhotos;
+  readonly reminders: ReminderEngine;
   /** Does the periodic background task's work, and resolves when it is finished. */
   runBackgroundWork(): Promise<void>;
+  /** Ends the session on this device, which also cancels its reminders. */
   close(): Promise<void>;
 }
 
@@ -30,7 +34,7 @@ export function startAccount(
   services: Services,
   { userId, phone, token, database, onUnauthorized }: AccountOptions,
 ): Account {
-  const { network, appState, push } = services;
+  const { network, appState, notifications, push } = services;
   const api = services.api.authorize(token);
   const sync = createSyncEngine({
     database,
@@ -41,10 +45,15 @@ export function startAccount(
     onUnauthorized,
   });
   const photos = startAccountPhotos(services, { phone, database, api, sync, onUnauthorized });
+  const reminders = createReminderEngine({ database, appState, notifications });
+
+  // A failure is repaired after the next sync.
+  sync.onSynced(() => void database.write(restoreRevokedSuccessors).catch(() => undefined));
 
   // Any push message proves that the server is reachable, so it also ends a retry delay.
   const unsubscribeFromPush = push.onMessage(() => void sync.syncNow());
   push.register(token);
+  void reminders.reconcileNow();
   void sync.requestSync();
 
   return {
@@ -54,8 +63,10 @@ export function startAccount(
     api,
     sync,
     photos,
+    reminders,
     runBackgroundWork: async () => {
       await sync.requestSync();
+      await reminders.reconcileNow();
       await photos.requestTransfer();
     },
     close: async () => {
@@ -63,6 +74,9 @@ export function startAccount(
       push.unregister();
       sync.stop();
       photos.stop();
+      await reminders.stop();
+      // A failure here must not keep the user signed in.
+      await notifications.clearAll().catch(() => undefined);
       await database.close();
     },
   };

@@ -1,10 +1,18 @@
 import { getNotificationPrefs, updateNotificationPrefs } from '@/storage/repositories/notificationPrefs';
-import { countUnreadNotifications } from '@/storage/repositories/notifications';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '@/storage/repositories/notifications';
 
 import { createReadFn, createWriteFn, databaseApi } from './databaseApi';
 
 export const {
   useCountUnreadNotificationsQuery,
+  useListNotificationsQuery,
+  useMarkNotificationReadMutation,
+  useMarkAllNotificationsReadMutation,
   useGetNotificationPrefsQuery,
   useUpdateNotificationPrefsMutation,
 } = databaseApi.injectEndpoints({
@@ -13,6 +21,12 @@ export const {
       queryFn: createReadFn(countUnreadNotifications),
       providesTags: ['notification'],
     }),
+    listNotifications: build.query({
+      queryFn: createReadFn(listNotifications),
+      providesTags: ['notification', 'plannedAct'],
+    }),
+    markNotificationRead: build.mutation({ queryFn: createWriteFn(markNotificationRead) }),
+    markAllNotificationsRead: build.mutation({ queryFn: createWriteFn(markAllNotificationsRead) }),
     getNotificationPrefs: build.query({
       queryFn: createReadFn(getNotificationPrefs),
       providesTags: ['notificationPrefs'],

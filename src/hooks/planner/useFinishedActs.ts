@@ -1,10 +1,8 @@
-import { useState } from 'react';
-
 import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { useListFinishedPlannedActsQuery } from '@/store/plannedActsApi';
 import type { QueryResult } from '@/store/queryResult';
 
-const PAGE_SIZE = 50;
+import { useRowLimit } from './useRowLimit';
 
 interface FinishedActs {
   readonly query: QueryResult<PlannedActWithHorses[]>;
@@ -13,12 +11,7 @@ interface FinishedActs {
 
 /** The done and skipped acts of one horse or of all, latest first. */
 export function useFinishedActs(horseId?: string): FinishedActs {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, raiseLimit } = useRowLimit();
   const query = useListFinishedPlannedActsQuery({ horseId, limit });
-  return {
-    query,
-    loadNextPage: () => {
-      if (query.data?.length === limit) setLimit(limit + PAGE_SIZE);
-    },
-  };
+  return { query, loadNextPage: () => raiseLimit(query.data) };
 }

@@ -35,10 +35,10 @@ export function toReminderOffsetValues(minutes: number): ReminderOffsetValues {
 }
 
 /** "At the time", "90 minutes before" or "1 day before". */
-export function formatReminderOffset(minutes: number): string {
+export function formatReminderOffset(minutes: number, suffix = ' before'): string {
   if (minutes === 0) return 'At the time';
   const { amount, unit } = convertToLargestUnit(minutes);
-  return `${formatCount(amount, unit)} before`;
+  return `${formatCount(amount, unit)}${suffix}`;
 }
 
 function convertToLargestUnit(minutes: number): { amount: number; unit: OffsetUnit } {

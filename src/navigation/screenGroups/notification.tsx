@@ -1,3 +1,11 @@
+import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+
 import { Stack } from '../stack';
 
-export const notificationScreens = <Stack.Group>{null}</Stack.Group>;
+export const notificationScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </Stack.Group>
+);

@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useServices } from '@/hooks/useServices';
+import { useGetNotificationPrefsQuery, useUpdateNotificationPrefsMutation } from '@/store/notificationsApi';
 
-type Props = {
-  /** Also offers the system dialog, for a phone whose reminders were all set on another device. */
-  readonly canRequest?: boolean;
-};
-
-/** Says that this phone cannot show reminders, and offers the fix. */
-export function ReminderPermissionBanner({ canRequest = false }: Props): ReactElement | null {
+/** Warns, where reminders are set, that the app's settings or the system block them, and offers the fix. */
+export function ReminderPermissionBanner(): ReactElement | null {
   const { openSettings } = useServices();
-  const { status, requestPermission } = useReminderPermission();
+  const { runAction } = useFeedback();
+  const { status } = useReminderPermission();
+  const { data: prefs } = useGetNotificationPrefsQuery();
+  const [updatePrefs] = useUpdateNotificationPrefsMutation();
 
-  if (status === 'denied') {
+  if (prefs?.reminders === false) {
     return (
       <Banner
         tone="accent"
         icon="bell-off-outline"
-        title="Notifications are off on this phone"
-        body="Reminders will only appear inside the app."
-        actions={[{ label: 'Open Settings', onPress: () => void openSettings() }]}
+        title="Reminders are switched off"
+        actions={[
+          { label: 'Switch on', onPress: () => runAction(() => updatePrefs({ reminders: true }).unwrap()) },
+        ]}
       />
     );
   }
-  if (status === 'undetermined' && canRequest) {
-    return (
-      <Banner
-        icon="bell-outline"
-        title="Get reminders on this phone"
-        actions={[{ label: 'Allow notifications', onPress: () => void requestPermission() }]}
-      />
-    );
-  }
-  return null;
+  if (status !== 'denied') return null;
+  return (
+    <Banner
+      tone="accent"
+      icon="bell-off-outline"
+      title="Notifications are off on this phone"
+      body="Reminders will only appear inside the app."
+      actions={[{ label: 'Open Settings', onPress: () => void openSettings() }]}
+    />
+  );
 }

@@ -20,4 +20,17 @@ export const notificationsMigration = `
     read INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX notifications_by_time ON notifications (createdAt);
+
+  -- The reminders whose time has passed. needsDelivery marks one that was saved too late to be scheduled.
+  CREATE TABLE elapsed_reminders (
+    plannedActId TEXT NOT NULL,
+    fireAt TEXT NOT NULL,
+    needsDelivery INTEGER NOT NULL,
+    PRIMARY KEY (plannedActId, fireAt)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE reminder_state (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    firstReconciledAt TEXT NOT NULL
+  );
 `;

@@ -1,6 +1,8 @@
-import type { AppNotification } from '@/models/notification';
+import type { AppNotification, NotificationWithAct } from '@/models/notification';
+import { indexById } from '@/utils/collections';
 
 import type { SqlReader, Transaction } from '../database';
+import { findRecords } from '../records';
 import { getNotificationPrefs } from './notificationPrefs';
 
 export type NotificationDraft = Pick<AppNotification, 'type' | 'title' | 'body'> &
@@ -31,4 +33,34 @@ export async function countUnreadNotifications(reader: SqlReader): Promise<numbe
     'SELECT count(*) AS count FROM notifications WHERE read = 0',
   );
   return row?.count ?? 0;
+}
+
+/** Returns the latest `limit` notifications, newest first. */
+export async function listNotifications(reader: SqlReader, limit: number): Promise<NotificationWithAct[]> {
+  const rows = await reader.getAll<Omit<AppNotification, 'read'> & { read: number }>(
+    'SELECT * FROM notifications ORDER BY createdAt DESC, rowid DESC LIMIT ?',
+    [limit],
+  );
+  const actsById = indexById(
+    await findRecords(
+      reader,
+      'plannedAct',
+      rows.flatMap((row) => row.targetId ?? []),
+    ),
+  );
+  return rows.map((row) => ({
+    ...row,
+    read: row.read === 1,
+    act: row.type === 'reminder' && row.targetId ? actsById.get(row.targetId) : undefined,
+  }));
+}
+
+export async function markNotificationRead(transaction: Transaction, notificationId: string): Promise<void> {
+  await transaction.run('notification', 'UPDATE notifications SET read = 1 WHERE id = ? AND read = 0', [
+    notificationId,
+  ]);
+}
+
+export async function markAllNotificationsRead(transaction: Transaction): Promise<void> {
+  await transaction.run('notification', 'UPDATE notifications SET read = 1 WHERE read = 0');
 }

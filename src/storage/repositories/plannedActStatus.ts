@@ -4,6 +4,7 @@ import type { PlannedAct } from '@/models/records';
 import type { Transaction } from '../database';
 import { RECORD_TABLES } from '../recordTables';
 import { findRecords, saveGeneratedRecords, saveRecords, selectRecords } from '../records';
+import { recordReminderIfElapsed } from './elapsedReminders';
 import { getPlannedAct } from './plannedActs';
 
 export interface CompletionInput {
@@ -50,6 +51,8 @@ async function createDerivedAct(transaction: Transaction, draft: PlannedActDraft
   const [existing] = await findRecords(transaction, 'plannedAct', [draft.id]);
   if (existing && !existing.deleted) return;
   await saveGeneratedRecords(transaction, 'plannedAct', [draft]);
+  // The keeper has just dealt with this act, so a reminder that is already due would be a repeat.
+  await recordReminderIfElapsed(transaction, draft, { needsDelivery: false });
 }
 
 /** Makes a done or skipped act planned again, and deletes its next occurrence unless that has changed. */

@@ -12,6 +12,7 @@ import { compareStrings, foldText } from '@/utils/text';
 
 import type { SqlReader, Transaction } from '../database';
 import { deleteRecords, saveRecords, selectRecords } from '../records';
+import { recordReminderIfElapsed } from './elapsedReminders';
 
 /** Selects from `visible_planned_acts AS acts` with `clauses`, and adds each act's horses. */
 export async function selectPlannedActs(
@@ -138,6 +139,7 @@ export async function savePlannedAct(
     deleted: false,
   };
   await saveRecords(transaction, 'plannedAct', [act]);
+  await recordReminderIfElapsed(transaction, act, { needsDelivery: true });
   return id;
 }
 

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { SectionHeader } from '@/components/SectionHeader';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { useScrollProps } from '@/components/layout/useScrollProps';
+import { GroupedRow } from '@/components/list/GroupedRow';
+import { ListRow } from '@/components/list/ListRow';
+import { usePlannedActActions } from '@/hooks/planner/usePlannedActActions';
+import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
+import type { ScreenProps } from '@/navigation/routes';
+import { useGetPlannedActQuery } from '@/store/plannedActsApi';
+import { formatCount } from '@/utils/text';
+
+import { PlannedActSummary } from './PlannedActSummary';
+import { HorseAvatar } from '../shared/HorseAvatar';
+import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
+
+export function PlannedActDetailScreen({ route }: ScreenProps<'PlannedActDetail'>): ReactElement {
+  const query = useGetPlannedActQuery(route.params.plannedActId);
+  return (
+    <ScreenQueryBoundary query={query} recordName="planned act">
+      {(act) => <PlannedActDetail act={act} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+function PlannedActDetail({ act }: { readonly act: PlannedActWithHorses }): ReactElement {
+  const navigation = useNavigation();
+  const scrollProps = useScrollProps();
+  const { completeAct, skipAct, reopenAct, deleteAct } = usePlannedActActions();
+
+  const headerActions = (
+    <>
+      <IconButton icon="trash-can-outline" label="Delete act" onPress={() => deleteAct(act)} />
+      <IconButton
+        icon="pencil-outline"
+        label="Edit act"
+        onPress={() => navigation.navigate('PlannedActEdit', { plannedActId: act.id })}
+      />
+    </>
+  );
+  const footer =
+    act.status === 'planned' ? (
+      <ActionBar>
+        <Button label="Skip" variant="tonal" tone="neutral" onPress={() => skipAct(act)} />
+        <Button label="Mark as done" icon="check" onPress={() => completeAct(act)} />
+      </ActionBar>
+    ) : (
+      <ActionBar>
+        <Button label="Mark as planned" icon="undo" variant="tonal" onPress={() => reopenAct(act)} />
+      </ActionBar>
+    );
+
+  return (
+    <Screen header={<StackHeader onBack={navigation.goBack} actions={headerActions} />} footer={footer}>
+      <FlatList
+        {...scrollProps}
+        data={act.horses}
+        ListHeaderComponent={
+          <>
+            <PlannedActSummary act={act} />
+            <SectionHeader title={formatCount(act.horses.length, 'horse')} />
+          </>
+        }
+        renderItem={({ item: horse, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === act.horses.length - 1}>
+            <ListRow
+              title={horse.name}
+              titleVariant="name"
+              leading={<HorseAvatar horse={horse} />}
+              hasChevron
+              onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id, tab: 'plan' })}
+            />
+          </GroupedRow>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import type { ScreenProps } from '@/navigation/routes';
+import { useGetPlannedActQuery } from '@/store/plannedActsApi';
+
+import { PlannedActForm } from './PlannedActForm';
+import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
+
+export function PlannedActEditScreen({ route }: ScreenProps<'PlannedActEdit'>): ReactElement {
+  const query = useGetPlannedActQuery(route.params.plannedActId);
+  return (
+    <ScreenQueryBoundary query={query} recordName="planned act">
+      {(act) => <PlannedActForm initialAct={{ ...act, horseIds: act.horses.map((horse) => horse.id) }} />}
+    </ScreenQueryBoundary>
+  );
+}

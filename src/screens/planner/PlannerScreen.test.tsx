@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+
+import type { PlannedAct } from '@/models/records';
+import { listOpenPlannedActs } from '@/storage/repositories/plannedActs';
+import { APOLLO, buildActDueAt, buildPlannerRecords, WEEKLY } from '@/test/plannerRecords';
+import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
+
+const DONE_BUTTON = 'Mark Farrier done for Apollo';
+const weeklyAct = buildActDueAt('2027-01-09T14:00', WEEKLY);
+
+async function openPlanner(...acts: PlannedAct[]) {
+  const device = await renderApp(buildPlannerRecords(...acts));
+  await openTab('Planner');
+  return { ...device, listOpenActs: () => device.database.read((reader) => listOpenPlannedActs(reader, {})) };
+}
+
+async function startActForApollo() {
+  await pressButton('Plan an act');
+  await pressButton(/^Horses: /);
+  await pressButton(/Apollo/, 'checkbox');
+  await pressButton('Done');
+}
+
+describe('planner', () => {
+  it('shows the acts of the selected day', async () => {
+    await openPlanner(buildActDueAt('2027-01-21T08:30'));
+
+    await pressButton('21 January 2027, 1 act');
+
+    expect(screen.getByText('08:30 · Apollo')).toBeOnTheScreen();
+  });
+
+  it('shows a future repeat without a Done button', async () => {
+    await openPlanner(weeklyAct);
+
+    await pressButton('Next month');
+    await pressButton('6 February 2027, 1 act');
+
+    expect(screen.getByText('14:00 · Apollo')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: DONE_BUTTON })).not.toBeOnTheScreen();
+  });
+
+  it('says how long an act is overdue', async () => {
+    await openPlanner(buildActDueAt('2027-01-06T08:00'));
+
+    await pressButton('List', 'tab');
+
+    expect(screen.getByText('3 days overdue · Apollo')).toBeOnTheScreen();
+  });
+
+  it('completes an act in one tap and lists its next occurrence', async () => {
+    await openPlanner(weeklyAct);
+    await pressButton('List', 'tab');
+
+    await pressButton(DONE_BUTTON);
+
+    expect(screen.getByText('16 Jan, 14:00 · Apollo')).toBeOnTheScreen();
+  });
+
+  it('undoes a completion', async () => {
+    const { listOpenActs } = await openPlanner(weeklyAct);
+    await pressButton(DONE_BUTTON);
+
+    await pressButton('Undo');
+
+    expect(await listOpenActs()).toMatchObject([{ id: weeklyAct.id }]);
+  });
+
+  it('lists a skipped act in the history', async () => {
+    await openPlanner(weeklyAct);
+    await pressButton(/^Farrier/);
+    await pressButton('Skip');
+    await pressButton('Back');
+
+    await pressButton('List', 'tab');
+    await pressButton(/Done and skipped/);
+
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+  });
+
+  it('deletes an act after confirmation', async () => {
+    await openPlanner(weeklyAct);
+    await pressButton(/^Farrier/);
+
+    await pressButton('Delete act');
+    await pressButton('Delete');
+
+    expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
+  });
+});
+
+describe('planned act form', () => {
+  it('saves the entered fields', async () => {
+    const { listOpenActs } = await openPlanner();
+    await startActForApollo();
+
+    await pressButton('Deworming', 'radio');
+    await pressButton('Monthly', 'radio');
+    await fillField('Repeat every', '3');
+    await pressButton('Custom', 'radio');
+    await pressButton('Minutes', 'radio');
+    await fillField('How long before', '90');
+    await pressButton('Save act');
+
+    expect(await listOpenActs()).toMatchObject([
+      {
+        horseIds: [APOLLO.id],
+        title: 'Deworming',
+        careKind: 'deworming',
+        repeatUnit: 'months',
+        repeatEvery: 3,
+        remindMinutes: 90,
+      },
+    ]);
+  });
+
+  it('starts on the day selected in the calendar', async () => {
+    await openPlanner(weeklyAct);
+    await pressButton('21 January 2027');
+
+    await pressButton('Plan an act');
+
+    expect(screen.getByRole('button', { name: 'Date: 21 Jan 2027' })).toBeOnTheScreen();
+  });
+
+  it('keeps a typed title when the category changes', async () => {
+    await openPlanner();
+    await pressButton('Plan an act');
+    await fillField('Title', 'Front shoes');
+
+    await pressButton('Farrier', 'radio');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Front shoes');
+  });
+
+  it('reports an interval that is out of range', async () => {
+    await openPlanner();
+    await pressButton('Plan an act');
+    await pressButton('Daily', 'radio');
+    await fillField('Repeat every', '100');
+
+    await pressButton('Save act');
+
+    expect(screen.getByRole('alert', { name: 'Enter a whole number from 1 to 99.' })).toBeOnTheScreen();
+  });
+
+  it('shows an edit on the act’s screen', async () => {
+    await openPlanner(weeklyAct);
+    await pressButton(/^Farrier/);
+    await pressButton('Edit act');
+
+    await fillField('Title', 'Front shoes');
+    await pressButton('Save act');
+
+    expect(screen.getByRole('heading', { name: 'Front shoes' })).toBeOnTheScreen();
+  });
+
+  it('requests permission and schedules the first reminder on saving', async () => {
+    const { services } = await openPlanner();
+    await startActForApollo();
+    await pressButton('1 hour', 'radio');
+
+    await pressButton('Save act');
+
+    expect(await services.notifications.listScheduled()).toHaveLength(1);
+  });
+
+  it('links to the system settings when permission is denied', async () => {
+    const { services } = await openPlanner();
+    services.notifications.setPermission('denied');
+    await pressButton('Plan an act');
+
+    await pressButton('Open Settings');
+
+    expect(services.getOpenSettingsCount()).toBe(1);
+  });
+});

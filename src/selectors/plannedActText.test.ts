@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildActDueAt } from '@/test/plannerRecords';
+
+import { describeReminderTime, formatDue, formatReminderTitle } from './plannedActText';
+
+const NOW = new Date('2027-01-09T09:41');
+
+describe('formatDue', () => {
+  it.each([
+    ['2027-01-06T18:00', '3 days overdue'],
+    ['2027-01-09T08:00', 'Overdue since 08:00'],
+    ['2027-01-21T08:30', '21 Jan, 08:30'],
+  ])('formats %s as "%s"', (localDueAt, expected) => {
+    expect(formatDue(buildActDueAt(localDueAt), NOW, false)).toBe(expected);
+  });
+
+  it('never calls a finished act overdue', () => {
+    expect(formatDue(buildActDueAt('2027-01-06T18:00', { status: 'done' }), NOW, true)).toBe('18:00');
+  });
+});
+
+describe('formatReminderTitle', () => {
+  it.each([
+    ['2027-01-10T08:30', 'Farrier tomorrow at 08:30'],
+    ['2027-01-14T08:30', 'Farrier on 14 Jan at 08:30'],
+  ])('formats %s as "%s"', (localDueAt, expected) => {
+    expect(formatReminderTitle(buildActDueAt(localDueAt), NOW)).toBe(expected);
+  });
+});
+
+describe('describeReminderTime', () => {
+  it.each([
+    ['2027-01-10T08:30', 'tomorrow at 07:30'],
+    ['2027-01-09T10:00', 'when you save'],
+    ['2027-01-09T09:00', 'no reminder'],
+  ])('describes an act due at %s with "%s"', (localDueAt, expected) => {
+    expect(describeReminderTime(buildActDueAt(localDueAt), NOW)).toContain(expected);
+  });
+});

@@ -1,0 +1,162 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  APOLLO,
+  BIJOU,
+  BOTH_HORSE_IDS,
+  buildActDueAt,
+  buildDeathRecords,
+  buildPlannerRecords,
+} from '@/test/plannerRecords';
+import { createTestDatabase } from '@/test/testDatabase';
+
+import { deleteRecords } from '../records';
+import {
+  getNextPlannedActs,
+  getPlannedAct,
+  listFinishedPlannedActs,
+  listFinishedPlannedActsInRange,
+  listOpenHealthActs,
+  listOpenPlannedActs,
+  savePlannedAct,
+} from './plannedActs';
+
+const sharedAct = buildActDueAt('2027-01-12T08:00', { horseIds: BOTH_HORSE_IDS });
+const apolloAct = buildActDueAt('2027-01-10T08:00', { title: 'Lesson' });
+const doneAct = buildActDueAt('2027-01-02T08:00', { status: 'done' });
+const skippedAct = buildActDueAt('2027-01-03T08:00', { status: 'skipped', horseIds: [BIJOU.id] });
+const deletedAct = buildActDueAt('2027-01-04T08:00', { deleted: true });
+const RECORDS = buildPlannerRecords(sharedAct, apolloAct, doneAct, skippedAct, deletedAct);
+const APOLLO_DEATH = buildDeathRecords(APOLLO);
+
+describe('listOpenPlannedActs', () => {
+  it('lists planned acts earliest first', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    const acts = await database.read((reader) => listOpenPlannedActs(reader, {}));
+
+    expect(acts).toMatchObject([apolloAct, sharedAct]);
+  });
+
+  it('filters by horse', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    const acts = await database.read((reader) => listOpenPlannedActs(reader, { horseId: BIJOU.id }));
+
+    expect(acts).toMatchObject([sharedAct]);
+  });
+
+  it.each([
+    ['deceased', APOLLO_DEATH],
+    ['deleted', { horse: [{ ...APOLLO, deleted: true }, BIJOU] }],
+    ['not yet synced', { horse: [BIJOU] }],
+  ])('drops a horse that is %s, and keeps a shared act for the others', async (_name, records) => {
+    const database = await createTestDatabase({ ...RECORDS, ...records });
+
+    const acts = await database.read((reader) => listOpenPlannedActs(reader, {}));
+
+    expect(acts).toMatchObject([{ id: sharedAct.id, horses: [{ name: 'Bijou' }] }]);
+  });
+
+  it('lists no shared act for a deceased horse', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    const acts = await database.read((reader) => listOpenPlannedActs(reader, { horseId: APOLLO.id }));
+
+    expect(acts).toEqual([]);
+  });
+});
+
+describe('listOpenHealthActs', () => {
+  it('matches the care kind and any of the horses', async () => {
+    const deworming = { category: 'health', careKind: 'deworming' } as const;
+    const match = buildActDueAt('2027-01-10T08:00', { ...deworming, horseIds: BOTH_HORSE_IDS });
+    const otherHorseAct = buildActDueAt('2027-01-10T08:00', deworming);
+    const otherKindAct = buildActDueAt('2027-01-10T08:00', {
+      category: 'health',
+      careKind: 'vaccination',
+      horseIds: [BIJOU.id],
+    });
+    const database = await createTestDatabase(buildPlannerRecords(match, otherHorseAct, otherKindAct));
+
+    const acts = await database.read((reader) =>
+      listOpenHealthActs(reader, { horseIds: [BIJOU.id], careKind: 'deworming' }),
+    );
+
+    expect(acts).toMatchObject([match]);
+  });
+});
+
+describe('finished acts', () => {
+  it('lists the latest first, up to the limit', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    const acts = await database.read((reader) => listFinishedPlannedActs(reader, { limit: 1 }));
+
+    expect(acts).toMatchObject([skippedAct]);
+  });
+
+  it('keeps the history of a deceased horse', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    const acts = await database.read((reader) =>
+      listFinishedPlannedActs(reader, { horseId: APOLLO.id, limit: 10 }),
+    );
+
+    expect(acts).toMatchObject([doneAct]);
+  });
+
+  it('lists those that were due within a range', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    const acts = await database.read((reader) =>
+      listFinishedPlannedActsInRange(reader, { start: skippedAct.dueAt, end: sharedAct.dueAt }),
+    );
+
+    expect(acts).toMatchObject([skippedAct]);
+  });
+});
+
+describe('getNextPlannedActs', () => {
+  it('returns the earliest planned act of each horse', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    expect(await database.read(getNextPlannedActs)).toEqual({
+      [APOLLO.id]: { title: 'Lesson', dueAt: apolloAct.dueAt },
+      [BIJOU.id]: { title: 'Farrier', dueAt: sharedAct.dueAt },
+    });
+  });
+
+  it('omits a deceased horse', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    expect(Object.keys(await database.read(getNextPlannedActs))).toEqual([BIJOU.id]);
+  });
+});
+
+describe('savePlannedAct', () => {
+  it('keeps the status of an act that was finished during the edit', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    await database.write((transaction) => savePlannedAct(transaction, { ...apolloAct, id: doneAct.id }));
+
+    expect(await database.read((reader) => getPlannedAct(reader, doneAct.id))).toMatchObject({
+      title: 'Lesson',
+      status: 'done',
+    });
+  });
+
+  it('keeps a deceased horse, which returns when its death is deleted', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    await database.write((transaction) =>
+      savePlannedAct(transaction, { ...sharedAct, horseIds: [BIJOU.id] }),
+    );
+    await database.write((transaction) =>
+      deleteRecords(transaction, 'movement', [APOLLO_DEATH.movement[0].id]),
+    );
+
+    const act = await database.read((reader) => getPlannedAct(reader, sharedAct.id));
+    expect(act?.horses).toMatchObject([{ name: 'Apollo' }, { name: 'Bijou' }]);
+  });
+});
