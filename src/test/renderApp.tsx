@@ -5,7 +5,7 @@ import { App } from '@/App';
 import type { DateTimePickerProps } from '@/components/form/DateTimePickerContext';
 import { saveProfile } from '@/storage/repositories/profile';
 
-import { closeTestDevice, signInTestDevice, type TestDevice } from './testAccount';
+import { closeTestDevice, relaunchTestDevice, signInTestDevice, type TestDevice } from './testAccount';
 import { insertRecords, type RecordSet } from './testDatabase';
 
 const renderedDevices: TestDevice[] = [];
@@ -48,6 +48,13 @@ export async function renderApp(records: RecordSet = {}, signedOutDevice?: TestD
   await insertRecords(device.database, records);
   await renderDevice(device);
   return device;
+}
+
+/** Quits the rendered app and renders it again on the same storage. */
+export async function relaunchApp() {
+  const device = renderedDevices.pop()!;
+  screen.unmount();
+  await renderDevice(await relaunchTestDevice(device));
 }
 
 /** Runs the queries and renders that an action started. Timers are fake, so no real time passes. */
