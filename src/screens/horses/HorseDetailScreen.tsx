@@ -5,14 +5,18 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useGetHorseQuery } from '@/store/horsesApi';
 
 import { HorseOverview } from './HorseOverview';
+import { CareTab } from '../care/CareTab';
 import { MovementsTab } from '../movements/MovementsTab';
 import { PlanTab } from '../planner/PlanTab';
+import { PrescriptionsTab } from '../prescriptions/PrescriptionsTab';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 import { TabbedDetailScreen } from '../shared/TabbedDetailScreen';
 
 const TABS = [
   { value: 'movements', label: 'Movements', TabList: MovementsTab },
+  { value: 'care', label: 'Care', TabList: CareTab },
   { value: 'plan', label: 'Plan', TabList: PlanTab },
+  { value: 'prescriptions', label: 'Prescriptions', TabList: PrescriptionsTab },
 ] as const;
 
 export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetail'>): ReactElement {
