@@ -30,12 +30,11 @@ function getFileName(
   { selectedPlaceName, period, exportedAt }: RegisterDocument,
   format: ExportFormat,
 ): string {
+  const endDate = period.endDate ?? toDateString(exportedAt);
   const parts = [
     'equine-register',
     createSlug(selectedPlaceName ?? ALL_PLACES_LABEL),
-    period.startDate,
-    'to',
-    period.endDate ?? toDateString(exportedAt),
+    ...(period.startDate === endDate ? [endDate] : [period.startDate, 'to', endDate]),
   ];
   return `${parts.filter(Boolean).join('_')}.${format}`;
 }

@@ -11,30 +11,20 @@ export function buildScope(filter: Partial<RegisterFilter> = {}, localNow = '202
   return resolveScope({ ...NO_FILTER, ...filter }, new Date(localNow));
 }
 
-/** `localTime` is in the test's time zone, such as `2026-11-02T17:30`. */
-export function buildEntryAt(
-  horse: Horse,
-  place: Place,
-  localTime: string,
-  overrides: Partial<Movement> = {},
-) {
-  const at = new Date(localTime).toISOString();
+/** `time` is ISO 8601. Without an offset, as in `2026-11-02T17:30`, it is in the local time zone. */
+export function buildEntryAt(horse: Horse, place: Place, time: string, overrides: Partial<Movement> = {}) {
+  const at = new Date(time).toISOString();
   return buildMovement({ horseId: horse.id, placeId: place.id, at, ...overrides });
 }
 
-export function buildExitAt(
-  horse: Horse,
-  place: Place,
-  localTime: string,
-  overrides: Partial<Movement> = {},
-) {
-  return buildEntryAt(horse, place, localTime, { type: 'exit', sequenceNumber: 2, ...overrides });
+export function buildExitAt(horse: Horse, place: Place, time: string, overrides: Partial<Movement> = {}) {
+  return buildEntryAt(horse, place, time, { type: 'exit', sequenceNumber: 2, ...overrides });
 }
 
-export function buildTransferAt(horse: Horse, origin: Place, destination: Place, localTime: string) {
+export function buildTransferAt(horse: Horse, origin: Place, destination: Place, time: string) {
   const transfer = { transferId: randomUUID(), reason: 'transfer' } as const;
   return [
-    buildExitAt(horse, origin, localTime, transfer),
-    buildEntryAt(horse, destination, localTime, { ...transfer, sequenceNumber: 3 }),
+    buildExitAt(horse, origin, time, transfer),
+    buildEntryAt(horse, destination, time, { ...transfer, sequenceNumber: 3 }),
   ] as const;
 }

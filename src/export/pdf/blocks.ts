@@ -7,6 +7,7 @@ export interface Block {
   readonly height: number;
 }
 
+export const EMPTY_BLOCK: Block = { html: '', height: 0 };
 export const HORIZONTAL_RULE: Block = { html: '<div class="rule"></div>', height: ROW_BORDER_WIDTH };
 
 function escapeHtml(text: string): string {
@@ -14,8 +15,9 @@ function escapeHtml(text: string): string {
 }
 
 export function layoutLines(lines: readonly string[], style: TextStyleName): Block {
+  if (lines.length === 0) return EMPTY_BLOCK;
   return {
-    html: lines.length > 0 ? `<p class="${style}">${escapeHtml(lines.join('\n'))}</p>` : '',
+    html: `<p class="${style}">${escapeHtml(lines.join('\n'))}</p>`,
     height: lines.length * TEXT_STYLES[style].lineHeight,
   };
 }

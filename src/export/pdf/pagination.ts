@@ -1,4 +1,4 @@
-import { type Block, createSpacer, stackBlocks } from './blocks';
+import { type Block, createSpacer, EMPTY_BLOCK, stackBlocks } from './blocks';
 import type { Table } from './table';
 
 export interface Section {
@@ -6,26 +6,23 @@ export interface Section {
   readonly marginTop: number;
   /** Never divided, and kept on one page with the table's first row. */
   readonly lead: Block;
+  /** Printed above `lead` when the section starts a page. */
+  readonly pageHeading?: Block;
   readonly table?: Table & {
     /** Replaces `lead` on the table's further pages. */
     readonly continuationLead: Block;
   };
 }
 
-function countFittingRows(rows: readonly Block[], startIndex: number, availableHeight: number): number {
-  let rowCount = 0;
-  let remainingHeight = availableHeight;
-  for (let row = rows[startIndex]; row && row.height <= remainingHeight; row = rows[startIndex + rowCount]) {
-    remainingHeight -= row.height;
-    rowCount += 1;
-  }
-  return rowCount;
+function renderTable(head: Block, body: Block): Block {
+  if (body.height === 0) return EMPTY_BLOCK;
+  return { html: `<table>${head.html}${body.html}</table>`, height: head.height + body.height };
 }
 
 /** Returns the content of each page. A table repeats its column headers on every page that it spans. */
 export function paginateSections(sections: readonly Section[], pageHeight: number): Block[] {
   const fullPages: Block[] = [];
-  let page = stackBlocks([]);
+  let page = EMPTY_BLOCK;
 
   function appendBlock(block: Block): void {
     page = stackBlocks([page, block]);
@@ -33,30 +30,28 @@ export function paginateSections(sections: readonly Section[], pageHeight: numbe
 
   function startPage(): void {
     fullPages.push(page);
-    page = stackBlocks([]);
+    page = EMPTY_BLOCK;
   }
 
   function appendTable({ head, rows }: Table, continuationLead: Block): void {
-    let startIndex = 0;
-    while (startIndex < rows.length) {
-      if (countFittingRows(rows, startIndex, pageHeight - page.height - head.height) === 0) {
+    let body = EMPTY_BLOCK;
+    for (const row of rows) {
+      if (page.height + head.height + body.height + row.height > pageHeight) {
+        appendBlock(renderTable(head, body));
         startPage();
         appendBlock(continuationLead);
+        body = EMPTY_BLOCK;
       }
-      const rowCount = Math.max(
-        1,
-        countFittingRows(rows, startIndex, pageHeight - page.height - head.height),
-      );
-      const { html, height } = stackBlocks([head, ...rows.slice(startIndex, startIndex + rowCount)]);
-      appendBlock({ html: `<table>${html}</table>`, height });
-      startIndex += rowCount;
+      body = stackBlocks([body, row]);
     }
+    appendBlock(renderTable(head, body));
   }
 
-  for (const { marginTop, lead, table } of sections) {
+  for (const { marginTop, lead, pageHeading, table } of sections) {
     const minHeight = marginTop + lead.height + (table?.head.height ?? 0) + (table?.rows[0]?.height ?? 0);
     if (page.height > 0 && page.height + minHeight > pageHeight) startPage();
     if (page.height > 0) appendBlock(createSpacer(marginTop));
+    else if (pageHeading) appendBlock(pageHeading);
     appendBlock(lead);
     if (table) appendTable(table, table.continuationLead);
   }

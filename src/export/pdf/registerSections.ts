@@ -10,7 +10,7 @@ import { DOCUMENT_TITLE, type PlaceRegister, type RegisterDocument } from '../re
 import { CARE_LOG_TABLE, defineMovementTable, OPENING_STAY_TABLE } from './registerTables';
 import { layoutTable, type Table } from './table';
 
-const GAPS = { small: 4, medium: 10, large: 22, signature: 56 };
+const GAPS = { small: 4, medium: 10, large: 22, signature: 48 };
 const SUMMARY_COLUMN_WIDTH = 200;
 const SIGNATURE_COLUMN_WIDTH = 490;
 
@@ -53,13 +53,14 @@ function layoutCaption(caption: string): Block {
 function layoutChapter(title: string, subtitle: string, tables: readonly CaptionedTable[]): Section[] {
   const heading = layoutText(title, 'heading');
   return tables.map(({ caption, table }, index) => {
-    const headingBlocks = index === 0 ? [heading, layoutText(subtitle, 'muted')] : [];
     const continuationLead = stackBlocks([heading, layoutCaption(`${caption} (continued)`)]);
-    return {
-      marginTop: index === 0 ? GAPS.large : 0,
-      lead: stackBlocks([...headingBlocks, layoutCaption(caption)]),
+    const section = {
+      lead: layoutCaption(caption),
       table: table.rows.length > 0 ? { ...table, continuationLead } : undefined,
     };
+    if (index > 0) return { ...section, marginTop: 0, pageHeading: heading };
+    const lead = stackBlocks([heading, layoutText(subtitle, 'muted'), section.lead]);
+    return { ...section, marginTop: GAPS.large, lead };
   });
 }
 
@@ -103,7 +104,10 @@ function layoutCareLog({ careActs, selectedPlaceName }: RegisterDocument): Secti
   ]);
 }
 
-function layoutSignature(): Section {
+/** States what is signed, because the section may be alone on the last page. */
+function layoutSignature({ placeRegisters, careActs }: RegisterDocument): Section {
+  const movementCount = placeRegisters.reduce((count, { movements }) => count + movements.length, 0);
+  const totals = `${formatCount(movementCount, 'movement')} and ${formatCount(careActs.length, 'care record')}`;
   const columns = ['Place and date', 'Keeper’s signature'].map((label) =>
     stackBlocks([
       createSpacer(GAPS.signature),
@@ -112,7 +116,12 @@ function layoutSignature(): Section {
       layoutText(label, 'label'),
     ]),
   );
-  return { marginTop: 0, lead: layoutColumns(columns, SIGNATURE_COLUMN_WIDTH) };
+  const lead = stackBlocks([
+    layoutText('Signature', 'heading'),
+    layoutText(`This document ends here. It lists ${totals}.`, 'muted'),
+    layoutColumns(columns, SIGNATURE_COLUMN_WIDTH),
+  ]);
+  return { marginTop: GAPS.large, lead };
 }
 
 export function layoutRegisterSections(register: RegisterDocument): Section[] {
@@ -120,6 +129,6 @@ export function layoutRegisterSections(register: RegisterDocument): Section[] {
     layoutSummary(register),
     ...register.placeRegisters.flatMap((placeRegister) => layoutPlace(placeRegister, register)),
     ...layoutCareLog(register),
-    layoutSignature(),
+    layoutSignature(register),
   ];
 }

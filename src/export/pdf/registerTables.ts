@@ -73,17 +73,20 @@ export const CARE_LOG_TABLE: TableDefinition<RegisterCareAct> = {
   columns: [
     { width: 88, fields: [defineField('Date', (act) => formatDate(act.date))] },
     {
-      width: 136,
-      header: 'Horse, ID number and microchip',
-      fields: [HORSE_NAME_FIELD, ID_NUMBER_FIELD, MICROCHIP_FIELD],
+      width: 142,
+      fields: [
+        HORSE_NAME_FIELD,
+        defineField('ID number', ({ idNumber }) => idNumber && `ID ${idNumber}`),
+        defineField('Microchip', ({ microchip }) => microchip && `Chip ${microchip}`),
+      ],
     },
-    { width: 146, fields: [OWNER_FIELD] },
+    { width: 140, fields: [OWNER_FIELD] },
     {
       width: 128,
       header: 'Product and kind',
       fields: [
         defineField('Product', (act) => act.product, 'strong'),
-        defineField('Kind', (act) => CARE_KIND_LABELS[act.kind]),
+        defineField('Kind', (act) => CARE_KIND_LABELS[act.kind], 'muted'),
       ],
     },
     { width: 84, fields: [defineField('Batch number', (act) => act.batch)] },
@@ -92,7 +95,7 @@ export const CARE_LOG_TABLE: TableDefinition<RegisterCareAct> = {
       header: 'Dose and route',
       fields: [
         defineField('Dose', (act) => act.dose),
-        defineField('Administration route', (act) => act.administrationRoute),
+        defineField('Administration route', (act) => act.administrationRoute, 'muted'),
       ],
     },
     { width: 88, fields: [defineField('Treatment end', formatTreatmentEnd)] },

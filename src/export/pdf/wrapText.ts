@@ -7,11 +7,12 @@ export interface Font {
 const GLYPH_WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[\u0300-\u036f]|\u200d|\ufe0f/, 0],
   [/[ ijlIì-ï.,:;!'’|]/, 0.31],
-  [/[ftr()/·-]/, 0.42],
+  [/[ftr()"/·-]/, 0.42],
   [/[mw]/, 0.85],
   [/[a-z0-9à-åç-ëñ-öù-ü–]/, 0.58],
+  [/[#$*+<=>?_€£°]/, 0.62],
   [/[MWÆ]/, 1],
-  [/[A-ZÀ-Ý]/, 0.78],
+  [/[A-ZÀ-Ý&]/, 0.78],
   [/[а-я]/, 0.85],
   // Other Latin, Greek and Cyrillic, common punctuation, and East Asian scripts.
   [/[\u0020-\u04ff\u2010-\u2027\u3000-\ud7af\uff00-\uffef]/, 1.05],

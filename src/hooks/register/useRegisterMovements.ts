@@ -7,8 +7,15 @@ import { useListPlacesQuery } from '@/store/placesApi';
 import { combineQueries, type QueryResult } from '@/store/queryResult';
 import { useGetRegisterPagesInfiniteQuery } from '@/store/registerApi';
 
+const PRELOAD_SCREEN_COUNT = 2;
+
+export interface PagingProps {
+  readonly onEndReached: () => void;
+  readonly onEndReachedThreshold: number;
+}
+
 interface RegisterMovements extends QueryResult<readonly PlaceGroup<RegisterMovement>[]> {
-  readonly loadNextPage: () => void;
+  readonly pagingProps: PagingProps;
 }
 
 /** Returns the pages that are loaded so far, grouped by place. */
@@ -30,5 +37,9 @@ export function useRegisterMovements(registerQuery: RegisterQuery): RegisterMove
     if (pagesQuery.hasNextPage) void pagesQuery.fetchNextPage();
   }
 
-  return { ...query, data: groups, loadNextPage };
+  return {
+    ...query,
+    data: groups,
+    pagingProps: { onEndReached: loadNextPage, onEndReachedThreshold: PRELOAD_SCREEN_COUNT },
+  };
 }

@@ -17,7 +17,7 @@ const FORMAT_OPTIONS = [
   {
     format: 'pdf',
     title: 'PDF document',
-    subtitle: 'A4 pages to sign and hand to an inspector',
+    subtitle: 'A4 pages to sign and hand over',
     icon: 'file-document-outline',
   },
   {
@@ -57,10 +57,11 @@ export function ExportSheet({ placeLabel, periodLabel, onExport, onDismiss }: Pr
   }
 
   return (
-    <BottomSheet isVisible title="Export register and care log" onDismiss={onDismiss}>
+    <BottomSheet isVisible title="Export the register" onDismiss={onDismiss}>
       <ChipRow>
         <Badge icon="map-marker" label={placeLabel} />
         <Badge icon="calendar-range-outline" label={periodLabel} />
+        <Badge icon="needle" label="With care log" />
       </ChipRow>
       <ListGroup>
         {FORMAT_OPTIONS.map(({ format, icon, ...text }) => (
@@ -85,7 +86,7 @@ export function ExportSheet({ placeLabel, periodLabel, onExport, onDismiss }: Pr
       {profile?.keeperNumber === null && (
         <Banner
           title="No keeper number"
-          body="If you have one, add it and it heads every export."
+          body="If you have one, it is printed on every export."
           actions={[{ label: 'Add keeper number', onPress: openAccountDetails }]}
         />
       )}

@@ -34,7 +34,7 @@ export function PlaceMovementList({ placeId, header }: Props): ReactElement {
               message="Entries and exits at this place are listed here."
             />
           }
-          onEndReached={query.loadNextPage}
+          {...query.pagingProps}
           renderItem={({ item: movement, index }) => (
             <GroupedRow isFirst={index === 0} isLast={movement === group?.rows.at(-1)}>
               <RegisterMovementRow

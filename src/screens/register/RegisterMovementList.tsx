@@ -54,7 +54,7 @@ export function RegisterMovementList({ scope, isFiltered, onClearFilters }: Prop
             formatTotal={({ place, rows }) =>
               counts && formatCount(counts[place.id] ?? rows.length, 'movement')
             }
-            onEndReached={query.loadNextPage}
+            {...query.pagingProps}
             renderRow={(movement) => (
               <RegisterMovementRow
                 movement={movement}

@@ -34,7 +34,7 @@ export function RegisterScreen(): ReactElement {
           value={view}
           onChange={(value) => updateSelection({ view: value })}
         />
-        <ChipRow>
+        <ChipRow isScrollable>
           <PlaceFilter places={places} place={place} onChange={(placeId) => updateSelection({ placeId })} />
           {view === 'movements' ? (
             <PeriodFilter
