@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme';
@@ -13,10 +13,7 @@ const CODE_LENGTH = 6;
 // Finds the code in a pasted message that holds other numbers too.
 const DELIMITED_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 
-type Props = Omit<FormFieldProps, 'isOptional'> & {
-  /** Called when the value becomes a new six-digit code. */
-  readonly onComplete?: (code: string) => void;
-};
+type Props = Omit<FormFieldProps, 'isOptional'>;
 
 function parseCode(text: string, previousCode: string): string {
   // A code that is pasted after existing digits replaces them.
@@ -26,17 +23,11 @@ function parseCode(text: string, previousCode: string): string {
 }
 
 /** One invisible input over six cells, because autofill and paste need a single input. */
-export function OneTimeCodeField({ name, label, hint, onComplete }: Props): ReactElement {
+export function OneTimeCodeField({ name, label, hint }: Props): ReactElement {
   const styles = useStyles();
   const { value, error, setValue } = useFormField<string>(name);
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
-
-  // An effect, so that Formik already holds the code when `onComplete` submits the form.
-  const reportCode = useEffectEvent((code: string) => onComplete?.(code));
-  useEffect(() => {
-    if (value.length === CODE_LENGTH) reportCode(value);
-  }, [value]);
 
   return (
     <Field label={label} hint={hint} error={error}>

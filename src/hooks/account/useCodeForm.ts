@@ -1,4 +1,5 @@
 import type { FormikContextType } from 'formik';
+import { useEffect } from 'react';
 
 import { hasErrorCode } from '@/api/apiError';
 import { codeFormSchema } from '@/models/phone';
@@ -26,7 +27,10 @@ interface CodeForm {
 }
 
 /** The entry of a one-time code that has just been sent. */
-export function useCodeForm({ subject, requestCode, verifyCode }: CodeFormOptions): CodeForm {
+export function useCodeForm(
+  { subject, requestCode, verifyCode }: CodeFormOptions,
+  shouldAutoSubmit: boolean,
+): CodeForm {
   const { showSuccess } = useFeedback();
   const { isPending, errorMessage, runRequest } = useRequest(subject);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
@@ -43,6 +47,14 @@ export function useCodeForm({ subject, requestCode, verifyCode }: CodeFormOption
         }),
       ),
   });
+
+  // This effect must follow Formik's own. On React Native, Formik publishes new values in a passive effect,
+  // so an effect in the field, which runs earlier, would submit the previous ones.
+  const { submitForm, values } = formik;
+  const completeCode = codeFormSchema.safeParse(values).data?.code;
+  useEffect(() => {
+    if (shouldAutoSubmit && completeCode) void submitForm();
+  }, [completeCode, shouldAutoSubmit, submitForm]);
 
   function resendCode(): Promise<void> {
     return runRequest(async () => {

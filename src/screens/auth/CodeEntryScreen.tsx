@@ -35,7 +35,10 @@ export function CodeEntryScreen({
   ...options
 }: Props): ReactElement {
   const styles = useStyles();
-  const { formik, isPending, errorMessage, resendDelaySeconds, resendCode } = useCodeForm(options);
+  const { formik, isPending, errorMessage, resendDelaySeconds, resendCode } = useCodeForm(
+    options,
+    !isDestructive,
+  );
 
   const footer = (
     <ActionBar>
@@ -62,7 +65,6 @@ export function CodeEntryScreen({
           name="code"
           label="6-digit code"
           hint={errorMessage ? undefined : 'It expires after 5 minutes.'}
-          onComplete={isDestructive ? undefined : formik.submitForm}
         />
         {errorMessage ? <FormErrorBanner title={errorMessage} /> : null}
         <View style={styles.links}>
