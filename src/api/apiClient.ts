@@ -1,8 +1,8 @@
-import { create, type AxiosInstance } from 'axios';
+import { create, type AxiosInstance, type AxiosResponse } from 'axios';
 
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 
-import { toApiError } from './apiError';
+import { ApiError, toApiError } from './apiError';
 import type { components, paths } from './schema';
 
 type Schemas = components['schemas'];
@@ -54,7 +54,7 @@ export function createApiClient(baseUrl: string): ApiClient {
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       timeout: REQUEST_TIMEOUT_MS,
     });
-    client.interceptors.response.use(undefined, (error: unknown) => {
+    client.interceptors.response.use(rejectWebPage, (error: unknown) => {
       const apiError = toApiError(error);
       if (token && apiError.status === 401) refusedTokens.emit(token);
       throw apiError;
@@ -109,4 +109,12 @@ function createAccountApi(http: AxiosInstance): AccountApi {
       await http.post('/auth/sign-out');
     },
   };
+}
+
+/** A captive portal or a maintenance page can answer 200 to a request that never reached the server. */
+function rejectWebPage(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new ApiError('unexpected_response', response.status);
+  }
+  return response;
 }
