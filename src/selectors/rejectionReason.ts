@@ -1,7 +1,7 @@
 import { formatNameList } from '@/utils/text';
 
-// The server names each invalid field as `payload.<field>`.
-const FIELD_PATTERN = /payload\.(\w+)/g;
+// The server names each invalid field as `payload.<field>: <problem>`.
+const FIELD_PATTERN = /payload\.(\w+)[\w.]*:/g;
 
 /** The fields whose name is not already the keeper's word for them. */
 const FIELD_LABELS: Readonly<Partial<Record<string, string>>> = {

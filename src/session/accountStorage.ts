@@ -21,15 +21,11 @@ export async function openAccountDatabase(
 }
 
 /** The account's database must be closed. */
-export async function deleteAccountStorage(
-  { databases, files, notifications }: Services,
-  phone: string,
-): Promise<void> {
+export async function deleteAccountStorage({ databases, files }: Services, phone: string): Promise<void> {
   // The database is first: after an interruption, the next launch finds it missing and deletes the rest.
   await databases.delete(getDatabaseName(phone));
   await files.deleteDirectory(getStorageName(phone));
   await files.clearCaches();
-  await notifications.clearAll();
 }
 
 /** Records the user who has just signed in as the owner of their number's database. */

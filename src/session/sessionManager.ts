@@ -28,6 +28,8 @@ export interface SessionManager {
   /** Removes the account's data from this device, pending changes included. */
   readonly signOut: () => Promise<void>;
   readonly deleteAccount: (code: string) => Promise<void>;
+  /** Removes the data that an expired session left on this device. */
+  readonly discardExpiredSession: () => Promise<void>;
 }
 
 export function createSessionManager(services: Services): SessionManager {
@@ -61,6 +63,10 @@ export function createSessionManager(services: Services): SessionManager {
     await database.close();
     if (ownerId !== null) return setState({ status: 'signedOut', reason: 'expired', phone });
     // The database is new: the iOS keychain outlived an uninstall, or a sign-out was interrupted.
+    await discardSession(phone);
+  }
+
+  async function discardSession(phone: string): Promise<void> {
     await deleteLocalData(phone);
     setState({ status: 'signedOut', reason: 'noSession' });
   }
@@ -121,6 +127,10 @@ export function createSessionManager(services: Services): SessionManager {
     await deleteLocalData(account.phone);
   }
 
+  async function discardExpiredSession(): Promise<void> {
+    if (state.status === 'signedOut' && state.reason === 'expired') await discardSession(state.phone);
+  }
+
   services.api.onUnauthorized(handleUnauthorized);
 
   return {
@@ -130,5 +140,6 @@ export function createSessionManager(services: Services): SessionManager {
     signIn: (phone, code) => enqueueTransition(() => signIn(phone, code)),
     signOut: () => enqueueTransition(signOut),
     deleteAccount: (code) => enqueueTransition(() => deleteAccount(code)),
+    discardExpiredSession: () => enqueueTransition(discardExpiredSession),
   };
 }

@@ -106,4 +106,13 @@ describe('pushPendingChanges', () => {
 
     expect(await database.read(countPendingChanges)).toEqual({ pendingCount: 0, rejectedCount: 0 });
   });
+
+  it('notifies the keeper of a rejected change', async () => {
+    const { horse, database, store } = await createPendingHorse();
+    store.rejectedRecordIds.add(horse.id);
+
+    await pushPendingChanges(database, store);
+
+    expect(await database.read(countUnreadNotifications)).toBe(1);
+  });
 });

@@ -1,6 +1,7 @@
 import type { Change, ChangeResult, SyncApi } from '@/api/apiClient';
 import type { EntityRecord } from '@/models/records';
 import type { Database, Transaction } from '@/storage/database';
+import { addNotification } from '@/storage/repositories/notifications';
 import {
   getNextBatch,
   incrementAttempts,
@@ -10,6 +11,7 @@ import {
   type PendingChange,
 } from '@/storage/repositories/pendingChanges';
 import { indexById } from '@/utils/collections';
+import { formatCount } from '@/utils/text';
 
 import { storeRemoteRecords } from './remoteRecords';
 
@@ -58,4 +60,14 @@ async function applyResults(
   // Server copies are stored first, because they are compared with the changes they supersede.
   await storeRemoteRecords(transaction, serverCopies);
   await removeChanges(transaction, acknowledgedIds);
+  const rejectedCount = batch.length - acknowledgedIds.length;
+  if (rejectedCount > 0) await notifyChangesRejected(transaction, rejectedCount);
+}
+
+function notifyChangesRejected(transaction: Transaction, rejectedCount: number): Promise<void> {
+  return addNotification(transaction, {
+    type: 'sync',
+    title: `${formatCount(rejectedCount, 'change')} couldn’t be synced`,
+    body: 'Nothing is lost. Open Settings to review and fix.',
+  });
 }

@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/text';
 export async function notifyReferralChanges(transaction: Transaction, referral: Referral): Promise<void> {
   const previous = await getReferral(transaction);
   // A device's first copy describes the past.
-  if (!previous || previous.updatedAt > referral.updatedAt) return;
+  if (!previous) return;
   const target = { type: 'referral', targetType: 'referral', targetId: referral.id } as const;
 
   if (referral.active && !previous.active) {

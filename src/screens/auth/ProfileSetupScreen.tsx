@@ -17,9 +17,7 @@ export function ProfileSetupScreen(): ReactElement {
   return (
     <FormScreen {...form} title="Set up your profile" submitLabel="Continue">
       <Card>
-        <VerifiedPhoneRow
-          action={<Button label="Sign out" variant="text" size="small" onPress={requestSignOut} />}
-        />
+        <VerifiedPhoneRow />
       </Card>
       <ProfileFields />
       <TextField
@@ -31,6 +29,7 @@ export function ProfileSetupScreen(): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
+      <Button label="Sign out" variant="text" size="small" onPress={requestSignOut} />
     </FormScreen>
   );
 }

@@ -13,6 +13,7 @@ import type { AuthScreenProps } from '@/navigation/routes';
 import type { SignedOutState } from '@/session/sessionManager';
 
 import { CountryButton } from './CountryButton';
+import { DiscardSessionButton } from './DiscardSessionButton';
 import { WelcomeHeader } from './WelcomeHeader';
 
 const NOTICES: Readonly<Record<SignedOutState['reason'], BannerProps | null>> = {
@@ -49,9 +50,13 @@ export function WelcomeScreen({ navigation, session }: Props): ReactElement {
           onSubmitEditing={formik.submitForm}
         />
         <Button label="Send code" isLoading={formik.isSubmitting} onPress={formik.handleSubmit} />
-        <Text variant="caption" tone="neutral" align="center">
-          We’ll text you a 6-digit code.{'\n'}Numbers from any country work.
-        </Text>
+        {session.reason === 'expired' ? (
+          <DiscardSessionButton />
+        ) : (
+          <Text variant="caption" tone="neutral" align="center">
+            We’ll text you a 6-digit code.{'\n'}Numbers from any country work.
+          </Text>
+        )}
       </FormScrollView>
     </Screen>
   );

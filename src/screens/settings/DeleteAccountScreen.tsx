@@ -8,8 +8,6 @@ import { Banner } from '@/components/feedback/Banner';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
-import { useAccount } from '@/hooks/useSession';
-import { formatPhone } from '@/models/phone';
 import type { ScreenProps } from '@/navigation/routes';
 import { createThemedStyles } from '@/theme';
 
@@ -24,7 +22,6 @@ const DELETED_ITEMS: readonly { readonly icon: IconName; readonly title: string 
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const styles = useStyles();
-  const { phone } = useAccount();
   const deletion = useAccountDeletion();
   const openRegister = (): void => navigation.popTo('Tabs', { screen: 'Register' });
 
@@ -42,7 +39,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         body="An inspector may still ask for your past records."
         actions={[{ label: 'Export the register', icon: 'export-variant', onPress: openRegister }]}
       />
-      <SectionHeader title="What will be deleted" />
+      <SectionHeader title="What will be deleted for good" />
       <ListGroup>
         {DELETED_ITEMS.map(({ icon, title }) => (
           <ListRow
@@ -58,7 +55,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <Text variant="bodyStrong">This can’t be undone.</Text>
       </Text>
       <Text tone="neutral" style={styles.note}>
-        To confirm, we’ll text a code to {formatPhone(phone)}.
+        We’ll text you a code to confirm.
       </Text>
     </CodeRequestScreen>
   );

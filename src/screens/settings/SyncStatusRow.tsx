@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { ListRow } from '@/components/list/ListRow';
@@ -12,6 +14,8 @@ import { formatCount } from '@/utils/text';
 
 import type { RecordIcon } from '../shared/recordIcons';
 
+const MIN_WIDTH_FOR_BUTTON_LABEL = 360;
+
 type Props = { readonly syncState: SyncState; readonly pendingCount: number };
 
 function getStatusIcon(hasFailed: boolean, pendingCount: number): RecordIcon {
@@ -22,9 +26,15 @@ function getStatusIcon(hasFailed: boolean, pendingCount: number): RecordIcon {
 
 export function SyncStatusRow({ syncState, pendingCount }: Props): ReactElement {
   const now = useNow();
+  const { width } = useWindowDimensions();
   const { isSyncing, startSync } = useManualSync();
   const { lastSyncedAt, failureCount } = syncState;
   const hasFailed = failureCount > 0;
+  const buttonProps = {
+    label: isSyncing ? 'Syncing…' : 'Sync now',
+    isDisabled: isSyncing,
+    onPress: startSync,
+  };
 
   return (
     <ListRow
@@ -35,13 +45,11 @@ export function SyncStatusRow({ syncState, pendingCount }: Props): ReactElement 
       }
       leading={<IconTile {...getStatusIcon(hasFailed, pendingCount)} />}
       action={
-        <Button
-          label={isSyncing ? 'Syncing…' : 'Sync now'}
-          variant="tonal"
-          size="small"
-          isDisabled={isSyncing}
-          onPress={startSync}
-        />
+        width < MIN_WIDTH_FOR_BUTTON_LABEL ? (
+          <IconButton {...buttonProps} icon="sync" color="primary" />
+        ) : (
+          <Button {...buttonProps} variant="tonal" size="small" />
+        )
       }
     >
       {hasFailed && (

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { useDialog } from '@/components/feedback/DialogProvider';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useSessionManager } from '@/hooks/useSession';
+
+/** For a keeper who will not sign in again, for example after deleting the account on another device. */
+export function DiscardSessionButton(): ReactElement {
+  const { discardExpiredSession } = useSessionManager();
+  const { confirmAction } = useDialog();
+  const { runAction, showSuccess } = useFeedback();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Remove your data?',
+      message: 'This phone’s records and photos are erased. Anything not synced is lost for good.',
+      confirmLabel: 'Remove data',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await discardExpiredSession();
+    showSuccess('Your data was removed from this phone');
+  }
+
+  return (
+    <Button
+      label="Remove my data from this phone"
+      variant="text"
+      tone="neutral"
+      size="small"
+      onPress={() => runAction(confirmDiscard)}
+    />
+  );
+}
