@@ -64,7 +64,7 @@ export function useMovementForm(
   const { formik } = formProps;
   const { values } = formik;
 
-  const { data: horses = routeData.horses } = useListHorsesWithLatestMovementQuery(values.horseIds);
+  const { data: horses = routeData.horses, refetch } = useListHorsesWithLatestMovementQuery(values.horseIds);
   const data = { ...routeData, horses };
   const { places } = data;
   useDefaultValues(formik, getMovementDefaults(values.mode, data, openedAt));
@@ -73,8 +73,11 @@ export function useMovementForm(
   const failure = isLoading || isSuccess ? null : validateGroupMovement(values, horses, { places, now });
   const actions = useQuickFixes(failure, formik, skipDiscardPrompt);
 
-  async function confirmSubmit({ reason }: MovementFormOutput): Promise<boolean> {
-    return !failure && (reason !== 'death' || confirmDeath(horses));
+  async function confirmSubmit(movement: MovementFormOutput): Promise<boolean> {
+    // `failure` can be outdated directly after a quick fix, while the query is still refreshing.
+    const currentHorses = await refetch().unwrap();
+    if (validateGroupMovement(movement, currentHorses, { places, now })) return false;
+    return movement.reason !== 'death' || confirmDeath(currentHorses);
   }
 
   async function saveMovement(movement: MovementFormOutput): Promise<void> {

@@ -72,7 +72,7 @@ export function useQuickFixes(
         return [{ label: 'Record entry', icon: 'login', onPress: recordEntry }, ...listLastExitFixes()];
       case 'horse_deceased':
         return listLastExitFixes();
-      case 'before_previous':
+      case 'before_latest':
         return [
           {
             label: 'Use that time',

@@ -64,6 +64,10 @@ export function validateEntryPlace(placeId: string | null, places: readonly Plac
   return place?.archived ? { code: 'archived_place', placeId: place.id } : null;
 }
 
+function validateOrder({ at }: MovementCandidate, latest: MovementDraft | undefined): Violation | null {
+  return latest && at < latest.at ? { code: 'before_latest', movement: latest } : null;
+}
+
 function validatePresence(
   { mode, placeId }: MovementCandidate,
   previous: MovementDraft | undefined,
@@ -87,9 +91,10 @@ export function validateMovement(
   { places, now }: RuleContext,
 ): Violation | null {
   if (previous?.reason === 'death') return { code: 'horse_deceased', movement: previous };
-  // Time comes before presence: where the horse is now says nothing about a back-dated movement.
+  // Order is checked before presence: where the horse is now says nothing about a back-dated movement.
   return (
-    validateTime(candidate.at, { previous }, birthDate, now) ??
+    validateTime(candidate.at, {}, birthDate, now) ??
+    validateOrder(candidate, previous) ??
     validatePresence(candidate, previous) ??
     (candidate.mode === 'exit' ? null : validateEntryPlace(candidate.placeId, places)) ??
     validateReason(candidate.mode, candidate.reason, { previous })

@@ -24,7 +24,12 @@ export type Violation =
     }
   | {
       readonly code:
-        'horse_deceased' | 'before_previous' | 'after_next' | 'birth_not_first' | 'death_not_last';
+        | 'horse_deceased'
+        | 'before_latest'
+        | 'before_previous'
+        | 'after_next'
+        | 'birth_not_first'
+        | 'death_not_last';
       readonly movement: MovementDraft;
     };
 

@@ -88,7 +88,7 @@ export function describeViolation(
           : `${names} was born on ${formatDate(violation.birthDate)}.`,
         body: 'Choose a later date, or correct the birth date.',
       };
-    case 'before_previous':
+    case 'before_latest':
       return {
         field: 'at',
         title: `Choose ${formatDateTime(violation.movement.at)} or later.`,
@@ -97,6 +97,12 @@ export function describeViolation(
           `This must follow ${horseNames[0]}’s ${describeMovement(violation.movement, places)}. ` +
           `If that date is wrong, edit that ${getMovementNoun(violation.movement)} first. ` +
           'To add older history, delete the later movements, then record them all from oldest to newest.',
+      };
+    case 'before_previous':
+      return {
+        field: 'at',
+        title: `Choose ${formatDateTime(violation.movement.at)} or later.`,
+        body: `This must follow the ${describeMovement(violation.movement, places)}. If that date is wrong, edit it first.`,
       };
     case 'after_next':
       return {

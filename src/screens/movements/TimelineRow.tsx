@@ -37,7 +37,9 @@ export function TimelineRow({ item, isFirst, isLast, onPress }: Props): ReactEle
             <Text variant="bodyStrong" style={styles.title}>
               {item.title}
             </Text>
-            <TimelineBadge item={item} />
+            {item.stayLength ? (
+              <Badge label={item.stayLength} tone={item.type === 'entry' ? 'primary' : 'neutral'} />
+            ) : null}
           </View>
           <Text variant="caption" tone="neutral">
             {item.subtitle}
@@ -52,16 +54,15 @@ export function TimelineRow({ item, isFirst, isLast, onPress }: Props): ReactEle
               {item.note}
             </IconText>
           ) : null}
+          {item.needsReview && (
+            <IconText icon="alert-circle" tone="danger">
+              Needs review
+            </IconText>
+          )}
         </View>
       </Touchable>
     </Card>
   );
-}
-
-function TimelineBadge({ item }: Pick<Props, 'item'>): ReactElement | null {
-  if (item.needsReview) return <Badge label="Needs review" tone="danger" icon="alert-circle" />;
-  if (!item.stayLength) return null;
-  return <Badge label={item.stayLength} tone={item.type === 'entry' ? 'primary' : 'neutral'} />;
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
