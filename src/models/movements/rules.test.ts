@@ -12,7 +12,6 @@ import {
   FIELD,
   getJanuaryTime,
   MEADOW,
-  PLACES,
   RULE_CONTEXT,
 } from '@/test/movementBuilders';
 
