@@ -13,9 +13,9 @@ export function formatCareTitle({ kind, product }: Pick<CareAct, 'kind' | 'produ
   return product ?? (kind === 'veterinary' ? 'Veterinary care' : CARE_KIND_LABELS[kind]);
 }
 
-/** "1 ml · Batch L48217 · Dr Martin", or an empty string. */
-export function formatCareDetails({ dose, batch, practitioner }: CareAct): string {
-  return [dose, batch && `Batch ${batch}`, practitioner].filter(Boolean).join(' · ');
+/** "1 ml · Batch L48217", or the notes or practitioner of an act that has neither. */
+export function formatCareDetails({ dose, batch, notes, practitioner }: CareAct): string | null {
+  return [dose, batch && `Batch ${batch}`].filter(Boolean).join(' · ') || notes || practitioner;
 }
 
 /** "Today", "Yesterday", "6 days ago" or "5 months ago". */

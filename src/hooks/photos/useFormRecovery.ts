@@ -1,4 +1,10 @@
-import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { FormSnapshot, InterruptedForm } from '@/models/photo';
@@ -24,9 +30,20 @@ export function useFormRecovery(): void {
   }, [navigation, photos]);
 }
 
+interface RecoverableRoute extends Pick<FormSnapshot, 'route'> {
+  readonly interruptedForm: InterruptedForm | undefined;
+  /** Keeps a remounted field from restoring the input again. */
+  readonly clearInterruptedForm: () => void;
+}
+
 /** Splits the current route into what opened it and what `useFormRecovery` added. */
-export function useRecoverableRoute(): Pick<FormSnapshot, 'route'> & { interruptedForm?: InterruptedForm } {
+export function useRecoverableRoute(): RecoverableRoute {
+  const navigation = useNavigation<NavigationProp<RecoverableRoutes>>();
   const route = useRoute<RouteProp<RecoverableRoutes>>();
   const { interruptedForm, ...params } = route.params ?? {};
-  return { route: { name: route.name, params }, interruptedForm };
+  return {
+    route: { name: route.name, params },
+    interruptedForm,
+    clearInterruptedForm: () => navigation.setParams({ interruptedForm: undefined }),
+  };
 }

@@ -10,6 +10,7 @@ import { useRecoverableRoute } from './useFormRecovery';
 export interface PhotoInput {
   readonly isBusy: boolean;
   readonly errorMessage: string | null;
+  readonly clearError: () => void;
   /** `takePicture` returns the URI of a temporary file. */
   readonly addFromCamera: (takePicture: () => Promise<string>) => void;
   readonly addFromLibrary: (limit: number) => void;
@@ -31,7 +32,7 @@ export function usePhotoInput(
 ): PhotoInput {
   const { photos } = useAccount();
   const { values, setValues, setSubmitting } = useFormikContext<object>();
-  const { route, interruptedForm } = useRecoverableRoute();
+  const { route, interruptedForm, clearInterruptedForm } = useRecoverableRoute();
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const addedKeysRef = useRef(interruptedForm?.photoKeys ?? []);
@@ -68,6 +69,7 @@ export function usePhotoInput(
 
   const restoreInterruptedForm = useEffectEvent(async () => {
     if (!interruptedForm) return;
+    clearInterruptedForm();
     await setValues(interruptedForm.values);
     await addPhotos(Promise.resolve(interruptedForm.selectedUris), interruptedForm.photoKeys);
   });
@@ -84,6 +86,7 @@ export function usePhotoInput(
   return {
     isBusy,
     errorMessage,
+    clearError: () => setErrorMessage(null),
     addFromCamera: (takePicture) => void addPhotos(takePicture().then((uri) => [uri])),
     addFromLibrary: (limit) => void addPhotos(pickFromLibrary(limit)),
   };

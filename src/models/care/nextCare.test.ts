@@ -22,7 +22,7 @@ describe('listNextDuePresets', () => {
   it('omits the intervals that have passed', () => {
     expect(listNextDuePresets('2026-09-01', NOW).map((preset) => preset.label)).toEqual([
       '6 months',
-      '12 months',
+      '1 year',
     ]);
   });
 });

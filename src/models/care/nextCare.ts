@@ -25,7 +25,7 @@ export function listNextDuePresets(careDate: DateString, now: Date): { value: Ti
   return PRESET_MONTH_COUNTS.filter((monthCount) => getDueDate(careDate, monthCount) > now).map(
     (monthCount) => ({
       value: getDueDate(careDate, monthCount).toISOString(),
-      label: formatCount(monthCount, 'month'),
+      label: monthCount === 12 ? '1 year' : formatCount(monthCount, 'month'),
     }),
   );
 }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
-import { OptionSheet, type SheetOption } from '@/components/feedback/OptionSheet';
+import { OptionSheet } from '@/components/feedback/OptionSheet';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
 import { useFormField } from '@/components/form/useFormField';
@@ -34,15 +34,13 @@ export function AttachmentsField(): ReactElement {
   const [sheet, setSheet] = useState<'sources' | 'saved' | null>(null);
   const hasNewPages = editor.pageKeys.length > 0;
 
-  const options: SheetOption[] = [];
-  if (editor.remainingCount > 0) {
-    options.push(
-      ...getPhotoSourceOptions({
+  // Once there are new pages, their own field adds further ones.
+  const options = hasNewPages
+    ? []
+    : getPhotoSourceOptions({
         onCamera: () => editor.setIsCameraOpen(true),
         onLibrary: () => editor.input.addFromLibrary(editor.remainingCount),
-      }),
-    );
-  }
+      });
   if (prescriptions.length > 0) {
     options.push({
       label: 'Use a saved prescription',
@@ -72,37 +70,39 @@ export function AttachmentsField(): ReactElement {
 
   return (
     <>
-      <Field error={error ?? (hasNewPages ? undefined : editor.error)}>
-        <ListGroup>
-          {prescriptions.filter(({ id }) => selectedIds.includes(id)).map(renderAttachment)}
-          <ListRow
-            title="Attach a prescription"
-            leading={<IconTile icon="camera-outline" tone="primary" />}
-            hasChevron
-            isDisabled={editor.input.isBusy || options.length === 0}
-            onPress={() => setSheet('sources')}
-          />
-        </ListGroup>
-        <OptionSheet
-          isVisible={sheet === 'sources'}
-          title="Attach a prescription"
-          options={options}
-          onDismiss={() => setSheet(null)}
+      {options.length > 0 && (
+        <Field error={error ?? (hasNewPages ? undefined : editor.error)}>
+          <ListGroup>
+            {prescriptions.filter(({ id }) => selectedIds.includes(id)).map(renderAttachment)}
+            <ListRow
+              title="Attach a prescription"
+              leading={<IconTile icon="camera-outline" tone="primary" />}
+              hasChevron
+              isDisabled={editor.input.isBusy}
+              onPress={() => setSheet('sources')}
+            />
+          </ListGroup>
+        </Field>
+      )}
+      <OptionSheet
+        isVisible={sheet === 'sources'}
+        title="Attach a prescription"
+        options={options}
+        onDismiss={() => setSheet(null)}
+      />
+      {sheet === 'saved' && (
+        <LinkPickerSheet
+          title="Saved prescriptions"
+          items={prescriptions}
+          initialIds={selectedIds}
+          getRowProps={getPrescriptionRowProps}
+          onClose={(ids) => {
+            setSheet(null);
+            setValue(ids);
+          }}
         />
-        {sheet === 'saved' && (
-          <LinkPickerSheet
-            title="Saved prescriptions"
-            items={prescriptions}
-            initialIds={selectedIds}
-            getRowProps={getPrescriptionRowProps}
-            onClose={(ids) => {
-              setSheet(null);
-              setValue(ids);
-            }}
-          />
-        )}
-        <PageCamera editor={editor} />
-      </Field>
+      )}
+      <PageCamera editor={editor} />
       {hasNewPages && (
         <>
           <PagesField label="New prescription" editor={editor} />

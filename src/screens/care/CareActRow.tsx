@@ -15,7 +15,7 @@ import { CARE_KIND_ICONS } from '../shared/recordIcons';
 type Props = { readonly act: CareActWithLinks; readonly onPress: () => void };
 
 export function CareActRow({ act, onPress }: Props): ReactElement {
-  const details = formatCareDetails(act) || act.notes;
+  const details = formatCareDetails(act);
   const prescriptionCount = act.linkedPrescriptionIds.length;
   return (
     <ListRow
@@ -26,7 +26,7 @@ export function CareActRow({ act, onPress }: Props): ReactElement {
       onPress={onPress}
     >
       {details ? (
-        <Text variant="caption" tone="neutral" numberOfLines={2}>
+        <Text variant="caption" tone="neutral" numberOfLines={1}>
           {details}
         </Text>
       ) : null}

@@ -40,6 +40,11 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
   const pickPhotos = (): void => input.addFromLibrary(remainingCount);
   const libraryAction = { label: 'Choose from library', isDisabled: !canAdd, onPress: pickPhotos };
 
+  function closeModal(): void {
+    input.clearError();
+    onClose();
+  }
+
   function capturePhoto(): void {
     const camera = cameraRef.current;
     if (camera) input.addFromCamera(async () => (await camera.takePictureAsync()).uri);
@@ -49,6 +54,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
     if (isDenied) {
       return (
         <MediaMessage
+          isCompact={Boolean(strip)}
           icon="camera-off-outline"
           title="Allow camera in Settings"
           message="Equistre needs your permission to take photos. You can still choose them from your library."
@@ -59,6 +65,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
     if (cameraState === 'failed') {
       return (
         <MediaMessage
+          isCompact={Boolean(strip)}
           icon="camera-off-outline"
           title="The camera didn’t start"
           message="Another app may be using it. You can still choose photos from your library."
@@ -90,15 +97,15 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={closeModal}
     >
-      <MediaScreen title={title} closeLabel="Close camera" onClose={onClose}>
+      <MediaScreen title={title} closeLabel="Close camera" onClose={closeModal}>
         {renderPreview()}
         <Column style={styles.footer}>
           {input.errorMessage ? <Banner tone="danger" title={input.errorMessage} /> : null}
           {strip}
           {isDenied || cameraState === 'failed' ? (
-            (strip || input.isBusy) && <Button label="Done" isLoading={input.isBusy} onPress={onClose} />
+            (strip || input.isBusy) && <Button label="Done" isLoading={input.isBusy} onPress={closeModal} />
           ) : (
             <CameraControls
               isBusy={input.isBusy}
@@ -106,7 +113,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
               canCapture={canAdd && cameraState === 'ready'}
               onPick={pickPhotos}
               onCapture={capturePhoto}
-              onDone={strip ? onClose : undefined}
+              onDone={strip ? closeModal : undefined}
             />
           )}
         </Column>

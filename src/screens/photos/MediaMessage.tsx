@@ -14,23 +14,27 @@ type Props = {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;
+  /** Omits the icon and the message. */
+  readonly isCompact?: boolean;
   /** The first action is the main one. */
   readonly actions?: readonly (ButtonAction & { readonly isDisabled?: boolean })[];
 };
 
 /** Fills the part of a `MediaScreen` where a picture cannot be shown, and says why. */
-export function MediaMessage({ icon, title, message, actions = [] }: Props): ReactElement {
+export function MediaMessage({ icon, title, message, isCompact = false, actions = [] }: Props): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <IconTile icon={icon} tone="accent" size={ICON_TILE_SIZE} />
+      {!isCompact && <IconTile icon={icon} tone="accent" size={ICON_TILE_SIZE} />}
       <Column gap="sm" style={styles.section}>
         <Text role="heading" variant="heading" color="onMedia" align="center">
           {title}
         </Text>
-        <Text color="onMedia" align="center">
-          {message}
-        </Text>
+        {!isCompact && (
+          <Text color="onMedia" align="center">
+            {message}
+          </Text>
+        )}
       </Column>
       <Column gap="sm" style={styles.section}>
         {actions.map((action, index) => (

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 
 type Props = {
@@ -18,6 +19,11 @@ type Props = {
 export function MediaScreen({ title, closeLabel, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { hideSnackbar } = useSnackbar();
+
+  // A snackbar of the previous screen would cover the controls.
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
+
   return (
     <View
       style={[

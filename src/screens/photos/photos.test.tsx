@@ -69,7 +69,7 @@ describe('after Android destroys the app behind the photo picker', () => {
     await fillField('Product', 'Tetapur');
     await pickPhoto(device, 'Attach a prescription');
     jest.spyOn(device.services.images, 'pickFromLibrary').mockReturnValue(new Promise(() => undefined));
-    await pickPhoto(device, 'Attach a prescription');
+    await pickPhoto(device, 'Add a page');
     device.services.images.setPendingSelection([buildJpegBytes()]);
 
     await relaunchApp();
