@@ -37,6 +37,7 @@ function measureText(text: string): number {
 }
 
 function wrapParagraph(paragraph: string, maxWidthEm: number): string[] {
+  if (measureText(paragraph) <= maxWidthEm) return [paragraph];
   // Each segment keeps its trailing spaces. A word that is wider than a line may break anywhere.
   const segments = (paragraph.match(/\S+\s*/g) ?? []).flatMap((word) =>
     measureText(word.trimEnd()) > maxWidthEm ? [...word] : [word],
@@ -54,7 +55,7 @@ function wrapParagraph(paragraph: string, maxWidthEm: number): string[] {
     line += segment;
     lineWidth += measureText(segment);
   }
-  return line ? [...lines, line.trimEnd()] : lines;
+  return [...lines, line];
 }
 
 /** Breaks `text` into lines that fit `maxWidth` pixels. Line breaks are kept, and blank lines dropped. */
@@ -63,5 +64,7 @@ export function wrapText(text: string, maxWidth: number, { fontSize, isBold }: F
   return text
     .replace(/[^\S\n]/g, ' ')
     .split('\n')
+    .map((paragraph) => paragraph.trim())
+    .filter(Boolean)
     .flatMap((paragraph) => wrapParagraph(paragraph, maxWidthEm));
 }

@@ -19,14 +19,14 @@ const purchase = buildEntryAt(horse, barn, '2018-03-14T10:00', {
   counterpart: 'Haras du Bocq',
 });
 const [transferExit, transferEntry] = buildTransferAt(horse, barn, meadow, '2027-01-05T09:00');
+const RECORDS = {
+  place: [barn, meadow, emptyPlace],
+  horse: [horse],
+  movement: [purchase, transferExit, transferEntry],
+};
 
 async function openRegister(records: RecordSet = {}) {
-  const device = await renderApp({
-    place: [barn, meadow, emptyPlace],
-    horse: [horse],
-    movement: [purchase, transferExit, transferEntry],
-    ...records,
-  });
+  const device = await renderApp({ ...RECORDS, ...records });
   await openTab('Register');
   return device;
 }
@@ -168,6 +168,27 @@ describe('presence view', () => {
     await pickDateTime(/^Date: 9 Jan 2027/, '2025-06-15T00:00');
 
     expect(screen.getByText('Since 14 Mar 2018')).toBeOnTheScreen();
+  });
+});
+
+describe('movements of one place', () => {
+  async function openPlaceMovements(name: RegExp) {
+    await renderApp(RECORDS);
+    await openTab('Places');
+    await pressButton(name);
+    await pressButton('Movements', 'tab');
+  }
+
+  it('lists the latest first', async () => {
+    await openPlaceMovements(/Main Barn/);
+
+    expect(getMovementTexts()).toEqual(['Transfer · River Meadow', 'Purchase · Haras du Bocq']);
+  });
+
+  it('explains an empty list', async () => {
+    await openPlaceMovements(/Top Field/);
+
+    expect(screen.getByText('No movements yet')).toBeOnTheScreen();
   });
 });
 
