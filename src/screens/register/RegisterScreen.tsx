@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { ChipRow } from '@/components/ChipRow';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Column } from '@/components/layout/Column';
 import { useRegisterFilter } from '@/hooks/register/useRegisterFilter';
 import { createThemedStyles } from '@/theme';
