@@ -67,7 +67,7 @@ export function useMovementForm(
   const { data: horses = routeData.horses, refetch } = useListHorsesWithLatestMovementQuery(values.horseIds);
   const data = { ...routeData, horses };
   const { places } = data;
-  useDefaultValues(formik, getMovementDefaults(values.mode, data, openedAt));
+  useDefaultValues(formik, getMovementDefaults(values.mode, data, openedAt, values.reason));
 
   // Once saved, the movement would conflict with itself until the screen has closed.
   const failure = isLoading || isSuccess ? null : validateGroupMovement(values, horses, { places, now });

@@ -92,6 +92,12 @@ describe('getMovementDefaults', () => {
     expect(getMovementDefaults('entry', buildFormData(), now).at).toBe('2026-10-25T01:30:00.000Z');
   });
 
+  it('dates a birth on the birth date', () => {
+    const data = buildFormData(buildHorseWithHistory({ ...ECLAIR, birthDate: '2027-01-06' }));
+
+    expect(getMovementDefaults('entry', data, NOW, 'birth').at).toBe('2027-01-05T23:00:00.000Z');
+  });
+
   it('uses the time of the previous movement when that is later', () => {
     const at = '2027-01-09T09:15:00.000Z';
     const data = buildFormData(buildHorseWithHistory(ECLAIR, buildEntry(BARN, { at })));

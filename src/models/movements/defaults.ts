@@ -1,4 +1,4 @@
-import type { Timestamp } from '@/utils/dates';
+import { parseDateString, toDateString, type Timestamp } from '@/utils/dates';
 
 import type { MovementReason, Place } from '../records';
 import { truncateToMinute, type MovementMode } from './drafts';
@@ -48,7 +48,9 @@ function getDefaultPlaceId(mode: MovementMode, data: MovementFormData): string |
   return preferredIds.find((id) => id && selectableIds.includes(id)) ?? getCommonValue(selectableIds);
 }
 
-function getDefaultTime(horses: Horses, now: Date): Timestamp {
+function getDefaultTime(horses: Horses, now: Date, reason: MovementReason | null): Timestamp {
+  const birthDate = reason === 'birth' && getCommonValue(horses.map((horse) => horse.birthDate));
+  if (birthDate && birthDate < toDateString(now)) return parseDateString(birthDate).toISOString();
   return horses.reduce(
     (at, { latestMovement }) => (latestMovement && latestMovement.at > at ? latestMovement.at : at),
     truncateToMinute(now),
@@ -63,10 +65,15 @@ function getReturnDetails(horses: Horses): Partial<MovementDefaults> {
   return { reason, counterpart: getCommonValue(exits.map((exit) => exit?.counterpart)) ?? '' };
 }
 
-export function getMovementDefaults(mode: MovementMode, data: MovementFormData, now: Date): MovementDefaults {
+export function getMovementDefaults(
+  mode: MovementMode,
+  data: MovementFormData,
+  now: Date,
+  selectedReason: MovementReason | null = null,
+): MovementDefaults {
   return {
     placeId: getDefaultPlaceId(mode, data),
-    at: getDefaultTime(data.horses, now),
+    at: getDefaultTime(data.horses, now, selectedReason),
     reason: mode === 'move' ? 'transfer' : null,
     counterpart: '',
     ...(mode === 'entry' && getReturnDetails(data.horses)),

@@ -9,6 +9,7 @@ import { useDeleteMovement } from '@/hooks/movements/useDeleteMovement';
 import { MOVEMENT_REASON_LABELS } from '@/models/labels';
 import { describeConflict } from '@/models/movements/conflictText';
 import type { Conflict } from '@/models/movements/conflicts';
+import { getEditTarget } from '@/models/movements/editing';
 import type { HorseWithHistory, MovementDraft } from '@/models/movements/history';
 import { describeMovement, getMovementNoun } from '@/models/movements/movementText';
 import { getMissingMovement } from '@/models/movements/repair';
@@ -49,7 +50,9 @@ export function ConflictBanner({ horse, conflicts, places }: Props): ReactElemen
     };
   }
 
-  function getDeleteOption(movement: MovementDraft): SheetOption {
+  function getDeleteOption(conflictingMovement: MovementDraft): SheetOption {
+    // Two conflicting moves often share their origin, so a move is named by its destination.
+    const { movement } = getEditTarget(horse.history, conflictingMovement);
     return {
       ...MOVEMENT_ICONS[getMovementNoun(movement)],
       label: `The ${describeMovement(movement, places)}`,
