@@ -38,7 +38,7 @@ export function createLibraryPicker(
       return getSelection();
     },
     takeInterruptedForm: async () => {
-      // Until then, the snapshot is what keeps the form's drafts from being removed as leftovers.
+      // Until then, the snapshot is what keeps the form's drafts from being deleted as unused.
       await photoStore.initialization;
       const form = await database.write(takeFormSnapshot);
       return form && { ...form, selectedUris: await getSelection().catch(() => []) };

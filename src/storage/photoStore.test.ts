@@ -13,7 +13,7 @@ import {
 } from '@/test/testPhotos';
 
 import { deleteRecords, saveRecords } from './records';
-import { countPendingPhotos } from './repositories/photos';
+import { countPendingPhotos, deletePhotos } from './repositories/photos';
 
 async function signInAndDisconnect() {
   const device = await signInTestDevice();
@@ -135,6 +135,17 @@ describe('clean-up at launch', () => {
     const relaunchedDevice = await relaunchAndTransferPhotos(device);
 
     expect(await getPageStates(relaunchedDevice, prescription.id)).toEqual(['notDownloaded']);
+  });
+
+  it('uploads a referenced file that has no row', async () => {
+    const device = await signInAndDisconnect();
+    const { pageKeys } = await savePhotographedPrescription(device);
+    await device.database.write((transaction) => deletePhotos(transaction, pageKeys));
+    device.services.network.setConnected(true);
+
+    await relaunchAndTransferPhotos(device);
+
+    expect([...device.serverAccount.media.keys()]).toEqual(pageKeys);
   });
 
   it('downloads a lost file again', async () => {

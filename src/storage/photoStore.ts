@@ -4,6 +4,7 @@ import type { Database } from './database';
 import {
   addDownloadedPhoto,
   addDraftPhoto,
+  addReferencedPhotos,
   deleteDraftPhotos,
   deletePhotos,
   deleteUnusedPhotos,
@@ -11,9 +12,11 @@ import {
   resetUploads,
 } from './repositories/photos';
 
+const FILE_EXTENSION = '.jpg';
+
 /** Keeps an account's photo files and their rows in the `photos` table consistent. */
 export interface PhotoStore {
-  /** Resolves once the leftovers of the previous launch are removed. Never rejects. */
+  /** Resolves once files and rows are reconciled and unused photos are deleted. Never rejects. */
   readonly initialization: Promise<void>;
   /** Compresses a temporary file into durable storage, deletes it, and returns the new draft's key. */
   importPhoto(temporaryUri: string): Promise<string>;
@@ -29,10 +32,6 @@ interface PhotoStoreDependencies extends Pick<Services, 'createId' | 'files' | '
   readonly directory: string;
 }
 
-function getFileName(key: string): string {
-  return `${key}.jpg`;
-}
-
 export function createPhotoStore({
   database,
   directory,
@@ -40,26 +39,28 @@ export function createPhotoStore({
   files,
   images,
 }: PhotoStoreDependencies): PhotoStore {
-  const getPath = (key: string): string => `${directory}/${getFileName(key)}`;
-  // After a failure the leftovers stay until the next launch.
-  const initialization = removeLeftovers().catch(() => undefined);
+  const getPath = (key: string): string => `${directory}/${key}${FILE_EXTENSION}`;
+  // After a failure unused files stay until the next launch.
+  const initialization = reconcileFiles().catch(() => undefined);
 
-  async function removeLeftovers(): Promise<void> {
-    const fileNames = new Set(await files.listFiles(directory));
-    const keys = await database.write(async (transaction) => {
+  async function reconcileFiles(): Promise<void> {
+    const fileKeys = new Set(
+      (await files.listFiles(directory)).map((name) => name.replace(FILE_EXTENSION, '')),
+    );
+    const usedKeys = await database.write(async (transaction) => {
       await resetUploads(transaction, 'uploading');
+      await addReferencedPhotos(transaction, [...fileKeys]);
       await deleteUnusedPhotos(transaction);
       const storedKeys = await listPhotoKeys(transaction);
       // Without its row, a photo whose file was lost is downloaded again.
       await deletePhotos(
         transaction,
-        storedKeys.filter((key) => !fileNames.has(getFileName(key))),
+        storedKeys.filter((key) => !fileKeys.has(key)),
       );
-      return storedKeys;
+      return new Set(storedKeys);
     });
-    const usedFileNames = new Set(keys.map(getFileName));
-    for (const fileName of fileNames) {
-      if (!usedFileNames.has(fileName)) await files.deleteFile(`${directory}/${fileName}`);
+    for (const key of fileKeys) {
+      if (!usedKeys.has(key)) await files.deleteFile(getPath(key));
     }
   }
 

@@ -67,11 +67,12 @@ export function usePhotoInput(
     return isMountedRef.current ? photos.takeSelection() : [];
   }
 
-  const restoreInterruptedForm = useEffectEvent(async () => {
+  const restoreInterruptedForm = useEffectEvent(() => {
     if (!interruptedForm) return;
     clearInterruptedForm();
-    await setValues(interruptedForm.values);
-    await addPhotos(Promise.resolve(interruptedForm.selectedUris), interruptedForm.photoKeys);
+    void setValues(interruptedForm.values).then(() =>
+      addPhotos(Promise.resolve(interruptedForm.selectedUris), interruptedForm.photoKeys),
+    );
   });
 
   useEffect(() => {

@@ -15,6 +15,9 @@ export const photosMigration = `
 
   -- The photos whose download was answered with 404, because another device has yet to upload them.
   CREATE TABLE photos_not_on_server (key TEXT PRIMARY KEY);
+  CREATE TRIGGER photo_inserted AFTER INSERT ON photos BEGIN
+    DELETE FROM photos_not_on_server WHERE key = NEW.key;
+  END;
 
   -- A photo is a draft until the first record that references it is stored.
   CREATE TRIGGER portrait_inserted AFTER INSERT ON horses BEGIN ${COMMIT_PORTRAIT} END;

@@ -28,10 +28,19 @@ export async function markPhotoNotOnServer(transaction: Transaction, key: string
 }
 
 export async function addDownloadedPhoto(transaction: Transaction, key: string): Promise<void> {
-  await transaction.run('photo', 'DELETE FROM photos_not_on_server WHERE key = ?', [key]);
   await transaction.run('photo', "INSERT OR REPLACE INTO photos (key, uploadState) VALUES (?, 'done')", [
     key,
   ]);
+}
+
+/** Adds a pending photo for each of `keys` that a record references and that has no row. */
+export async function addReferencedPhotos(transaction: Transaction, keys: readonly string[]): Promise<void> {
+  await transaction.run(
+    'photo',
+    `INSERT OR IGNORE INTO photos (key, uploadState)
+     SELECT key, 'pending' FROM photo_references WHERE key IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(keys)],
+  );
 }
 
 export async function listPhotoKeys(reader: SqlReader): Promise<string[]> {
