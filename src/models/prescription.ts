@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { toDateString } from '@/utils/dates';
-
 import type { PhotoState } from './photo';
 import type { CareAct, Prescription } from './records';
+import { horseIdsSchema, pastDateSchema } from './validation';
 
 export const MAX_PAGE_COUNT = 10;
 
@@ -22,11 +21,7 @@ export interface PrescriptionWithLinks extends Prescription {
   readonly careActs: readonly LinkedCareAct[];
 }
 
-export const horseIdsSchema = z.array(z.string()).min(1, 'Choose at least one horse.');
 export const pageKeysSchema = z.array(z.string()).max(MAX_PAGE_COUNT, `Use at most ${MAX_PAGE_COUNT} pages.`);
-export const pastDateSchema = z
-  .string()
-  .refine((date) => date <= toDateString(new Date()), 'The date cannot be in the future.');
 
 export const prescriptionFormSchema = z.object({
   horseIds: horseIdsSchema,

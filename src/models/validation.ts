@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toDateString } from '@/utils/dates';
 import { collapseWhitespace, sanitizeText } from '@/utils/text';
 
 // The server enforces the same limits.
@@ -42,3 +43,10 @@ export const noteSchema = z
   .overwrite(sanitizeText)
   .max(MAX_NOTE_LENGTH, formatTooLongMessage(MAX_NOTE_LENGTH))
   .transform((text) => text || null);
+
+export const horseIdsSchema = z.array(z.string()).min(1, 'Choose at least one horse.');
+
+/** A `DateString` that is today or earlier in the device's time zone. */
+export const pastDateSchema = z
+  .string()
+  .refine((date) => date <= toDateString(new Date()), 'The date cannot be in the future.');

@@ -4,9 +4,9 @@ import { toDateString } from '@/utils/dates';
 
 import type { CareActWithLinks, Treatment } from './careAct';
 import { parseWholeNumber } from '../planner/wholeNumber';
-import { horseIdsSchema, pageKeysSchema, pastDateSchema } from '../prescription';
+import { pageKeysSchema } from '../prescription';
 import { CARE_KINDS, type CareKind } from '../records';
-import { noteSchema, optionalTextSchema } from '../validation';
+import { horseIdsSchema, noteSchema, optionalTextSchema, pastDateSchema } from '../validation';
 
 // The server enforces the same limits.
 const MAX_WITHDRAWAL_DAYS = 9999;
