@@ -83,7 +83,7 @@ test('acceptance 7: a repeating deworming reminds, opens the Care form and repea
     await getButton(page, 'Back').click();
     await openTab(page, 'List');
 
-    await expect(getText(page, '9 Apr, 09:02 · Apollo')).toBeVisible();
+    await expect(getText(page, '9 Apr, 09:02 Apollo')).toBeVisible();
   });
 });
 

@@ -37,4 +37,12 @@ describe('describeReminderTime', () => {
   ])('describes an act due at %s with "%s"', (localDueAt, expected) => {
     expect(describeReminderTime(buildActDueAt(localDueAt), NOW)).toContain(expected);
   });
+
+  it('promises no second reminder when an edit keeps its elapsed time', () => {
+    const savedFireAt = new Date('2027-01-09T09:00').toISOString();
+
+    const text = describeReminderTime(buildActDueAt('2027-01-09T10:00'), NOW, savedFireAt);
+
+    expect(text).toBe('The reminder was due today at 09:00.');
+  });
 });

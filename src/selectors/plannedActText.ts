@@ -12,9 +12,18 @@ import {
 import type { Timestamp } from '@/utils/dates';
 import { formatNameList } from '@/utils/text';
 
+const MAX_ROW_NAME_COUNT = 2;
+
 /** "Apollo and Bijou" or "Apollo, Bijou, Eden and 2 more". */
 export function formatHorseNames({ horses }: PlannedActWithHorses): string {
   return formatNameList(horses.map((horse) => horse.name));
+}
+
+/** "Apollo, Bijou" or "Apollo, Bijou +3", for a row. */
+export function formatShortHorseNames({ horses }: PlannedActWithHorses): string {
+  const names = horses.slice(0, MAX_ROW_NAME_COUNT).map((horse) => horse.name);
+  const hiddenCount = horses.length - names.length;
+  return `${names.join(', ')}${hiddenCount > 0 ? ` +${hiddenCount}` : ''}`;
 }
 
 /** "Overdue since 08:00" on the due day, then "3 days overdue". */
@@ -36,13 +45,18 @@ export function formatReminderTitle({ title, dueAt }: PlannedAct, now: Date): st
   return `${title} ${formatDayAndTime(dueAt, now)}`;
 }
 
-/** Tells the keeper when the reminder of an act being edited is due. */
-export function describeReminderTime(act: Pick<PlannedAct, 'dueAt' | 'remindMinutes'>, now: Date): string {
+/** Tells the keeper when the reminder of an act being edited is due. `savedFireAt` is its time before the edit. */
+export function describeReminderTime(
+  act: Pick<PlannedAct, 'dueAt' | 'remindMinutes'>,
+  now: Date,
+  savedFireAt?: Timestamp,
+): string {
   const fireAt = getFireAt(act);
   if (Date.parse(act.dueAt) <= now.getTime()) return 'The due time has passed, so there will be no reminder.';
-  if (Date.parse(fireAt) <= now.getTime())
-    return 'That time has passed. An unsent reminder arrives when you save.';
-  return `You’ll be reminded ${formatDayAndTime(fireAt, now)}.`;
+  if (Date.parse(fireAt) > now.getTime()) return `You’ll be reminded ${formatDayAndTime(fireAt, now)}.`;
+  return fireAt === savedFireAt
+    ? `The reminder was due ${formatDayAndTime(fireAt, now)}.`
+    : 'It’s due soon, so you’ll be reminded when you save.';
 }
 
 function formatDayAndTime(timestamp: Timestamp, now: Date): string {

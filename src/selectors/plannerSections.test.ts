@@ -90,6 +90,14 @@ describe('buildDaySections', () => {
     expect(summarizeSections(sections)).toEqual(['Overdue: 1', 'Thursday 21 January: 0']);
   });
 
+  it('lists three overdue acts below the selected day', () => {
+    const overdueActs = [...acts, buildAct('2027-01-07T08:00'), buildAct('2027-01-08T08:00')];
+
+    const sections = buildDaySections(overdueActs, new Map(), '2027-01-21', NOW);
+
+    expect(summarizeSections(sections)).toEqual(['Thursday 21 January: 0', 'Overdue: 3']);
+  });
+
   it('lists an overdue act once when its day is selected', () => {
     const sections = buildDaySections(acts, occurrencesByDay, '2027-01-06', NOW);
 

@@ -7,6 +7,9 @@ import { formatDayHeading, formatMonthAndYear } from '@/utils/dateFormat';
 import { toDateString, type DateString, type Timestamp } from '@/utils/dates';
 import { compareStrings } from '@/utils/text';
 
+// More overdue acts than this would push the selected day off the screen.
+const MAX_OVERDUE_COUNT_ABOVE_DAY = 2;
+
 export interface Occurrence extends PlannedActWithHorses {
   /** A future repeat of the act `id`. It is stored only once the occurrences before it are finished. */
   readonly isProjected?: boolean;
@@ -52,7 +55,7 @@ export function buildHistorySections(finishedActs: readonly PlannedActWithHorses
   }));
 }
 
-/** Returns the overdue acts of other days, then the section of `day`, which may be empty. */
+/** Returns the overdue acts of other days and the section of `day`, which may be empty. */
 export function buildDaySections(
   openActs: readonly PlannedActWithHorses[],
   occurrencesByDay: ReadonlyMap<DateString, Occurrence[]>,
@@ -60,11 +63,10 @@ export function buildDaySections(
   now: Date,
 ): PlannerSection[] {
   const data = occurrencesByDay.get(day) ?? [];
-  const otherActs = openActs.filter((act) => !data.includes(act));
-  return [
-    ...buildOverdueSections(otherActs, now),
-    { key: day, kind: 'day', title: formatDayHeading(day, now), data },
-  ];
+  const daySection: PlannerSection = { key: day, kind: 'day', title: formatDayHeading(day, now), data };
+  const overdueActs = openActs.filter((act) => isOverdue(act, now) && !data.includes(act));
+  const sections = [...buildOverdueSections(overdueActs, now), daySection];
+  return overdueActs.length > MAX_OVERDUE_COUNT_ABOVE_DAY ? sections.reverse() : sections;
 }
 
 /** Returns the acts and their future repeats that are due within `range`, by local day and in time order. */

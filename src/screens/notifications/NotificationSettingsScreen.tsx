@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -9,6 +10,7 @@ import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { SwitchRow } from '@/components/list/SwitchRow';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useServices } from '@/hooks/useServices';
 import { formatReminderOffset } from '@/models/planner/reminderOffset';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetNotificationPrefsQuery, useUpdateNotificationPrefsMutation } from '@/store/notificationsApi';
@@ -18,6 +20,9 @@ import { NOTIFICATION_ICONS } from './notificationIcons';
 import { ReminderPermissionBanner } from '../planner/ReminderPermissionBanner';
 import { ReminderPermissionPrompt } from '../planner/ReminderPermissionPrompt';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
+
+// From Android 14, alarms are inexact until the keeper allows them in the system settings.
+const NEEDS_EXACT_ALARM_PERMISSION = Platform.OS === 'android' && Platform.Version >= 34;
 
 const CATEGORIES = [
   { field: 'reminders', type: 'reminder', title: 'Reminders', subtitle: 'Before a planned act is due' },
@@ -30,6 +35,7 @@ export function NotificationSettingsScreen({
 }: ScreenProps<'NotificationSettings'>): ReactElement {
   const query = useGetNotificationPrefsQuery();
   const [updatePrefs] = useUpdateNotificationPrefsMutation();
+  const { openSettings } = useServices();
   const { runAction } = useFeedback();
   const [isEditingDefault, setIsEditingDefault] = useState(false);
 
@@ -66,6 +72,18 @@ export function NotificationSettingsScreen({
             </ListGroup>
             <ReminderPermissionPrompt />
             {prefs.reminders && <ReminderPermissionBanner />}
+            {NEEDS_EXACT_ALARM_PERMISSION && (
+              <ListGroup>
+                <ListRow
+                  title="Reminders arriving late?"
+                  titleVariant="body"
+                  subtitle="Allow “Alarms & reminders” in this phone’s settings."
+                  leading={<IconTile icon="alarm" />}
+                  hasChevron
+                  onPress={() => void openSettings()}
+                />
+              </ListGroup>
+            )}
           </Column>
           {isEditingDefault && (
             <DefaultReminderSheet

@@ -5,9 +5,8 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/layout/Column';
 import { ListRow } from '@/components/list/ListRow';
-import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { buildDaySections, groupOccurrencesByDay } from '@/selectors/plannerSections';
-import { useListFinishedPlannedActsInRangeQuery } from '@/store/plannedActsApi';
+import { useListCalendarActsQuery } from '@/store/plannedActsApi';
 import { parseDateString, type DateString } from '@/utils/dates';
 
 import { MonthCalendar } from './MonthCalendar';
@@ -16,25 +15,24 @@ import { QueryBoundary } from '../shared/QueryBoundary';
 
 type Props = {
   readonly header: ReactElement;
-  readonly openActs: readonly PlannedActWithHorses[];
   readonly now: Date;
   readonly selectedDay: DateString;
   readonly onSelectDay: (day: DateString) => void;
   readonly onAdd: () => void;
 };
 
-export function MonthView({ header, openActs, now, selectedDay, onSelectDay, onAdd }: Props): ReactElement {
+export function MonthView({ header, now, selectedDay, onSelectDay, onAdd }: Props): ReactElement {
   const start = startOfMonth(parseDateString(selectedDay)).toISOString();
   const end = endOfMonth(start).toISOString();
-  const query = useListFinishedPlannedActsInRangeQuery({ start, end });
-  const occurrencesByDay = useMemo(
-    () => groupOccurrencesByDay([...openActs, ...(query.data ?? [])], { start, end }, now),
-    [openActs, query.data, start, end, now],
-  );
+  const query = useListCalendarActsQuery({ start, end });
+  const occurrencesByDay = useMemo(() => {
+    const { openActs = [], finishedActs = [] } = query.data ?? {};
+    return groupOccurrencesByDay([...openActs, ...finishedActs], { start, end }, now);
+  }, [query.data, start, end, now]);
 
   return (
     <QueryBoundary query={query} listHeader={header}>
-      {() => (
+      {({ openActs }) => (
         <PlannedActList
           sections={buildDaySections(openActs, occurrencesByDay, selectedDay, now)}
           now={now}

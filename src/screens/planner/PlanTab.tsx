@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 
 import type { ButtonAction } from '@/components/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useFinishedActs } from '@/hooks/planner/useFinishedActs';
+import { useRowLimit } from '@/hooks/planner/useRowLimit';
 import { useNow } from '@/hooks/useNow';
 import type { HorseWithStatus } from '@/models/horse';
 import { formatRepeat } from '@/models/planner/recurrence';
 import { buildHistorySections, buildOpenSections } from '@/selectors/plannerSections';
-import { useListOpenPlannedActsQuery } from '@/store/plannedActsApi';
-import { combineQueries } from '@/store/queryResult';
+import { useListHorseActsQuery } from '@/store/plannedActsApi';
 
 import { PlannedActList } from './PlannedActList';
 import { QueryBoundary } from '../shared/QueryBoundary';
@@ -20,11 +19,8 @@ type Props = { readonly horse: HorseWithStatus; readonly header: ReactElement };
 export function PlanTab({ horse, header }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const history = useFinishedActs(horse.id);
-  const query = combineQueries({
-    openActs: useListOpenPlannedActsQuery({ horseId: horse.id }),
-    finishedActs: history.query,
-  });
+  const { limit, raiseLimit } = useRowLimit();
+  const query = useListHorseActsQuery({ horseId: horse.id, limit });
   const addAction: ButtonAction | undefined = horse.isDeceased
     ? undefined
     : {
@@ -41,7 +37,7 @@ export function PlanTab({ horse, header }: Props): ReactElement {
           now={now}
           action={addAction}
           formatDetail={(act) => (act.status === 'planned' ? formatRepeat(act) : null)}
-          onEndReached={history.loadNextPage}
+          onEndReached={() => raiseLimit(finishedActs)}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <EmptyState

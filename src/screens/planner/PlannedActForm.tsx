@@ -9,6 +9,7 @@ import { usePlannedActForm } from '@/hooks/planner/usePlannedActForm';
 import { useNow } from '@/hooks/useNow';
 import { CARE_KIND_LABELS, PLANNED_ACT_CATEGORY_LABELS } from '@/models/labels';
 import type { InitialPlannedAct } from '@/models/planner/plannedActForm';
+import { getFireAt } from '@/models/planner/reminder';
 import { reminderOffsetSchema } from '@/models/planner/reminderOffset';
 import { CARE_KINDS, PLANNED_ACT_CATEGORIES } from '@/models/records';
 import { describeReminderTime } from '@/selectors/plannedActText';
@@ -16,12 +17,10 @@ import { describeReminderTime } from '@/selectors/plannedActText';
 import { ReminderOffsetField } from './ReminderOffsetField';
 import { ReminderPermissionBanner } from './ReminderPermissionBanner';
 import { HorsePickerField } from '../shared/HorsePickerField';
-import { PLANNED_ACT_CATEGORY_ICONS } from '../shared/recordIcons';
 
 const CATEGORY_OPTIONS = PLANNED_ACT_CATEGORIES.map((value) => ({
   value,
   label: PLANNED_ACT_CATEGORY_LABELS[value],
-  icon: PLANNED_ACT_CATEGORY_ICONS[value].icon,
 }));
 const CARE_KIND_OPTIONS = CARE_KINDS.map((value) => ({ value, label: CARE_KIND_LABELS[value] }));
 const REPEAT_OPTIONS = [
@@ -36,10 +35,11 @@ export function PlannedActForm({ initialAct }: { readonly initialAct: InitialPla
   const { formProps, updateSuggestedTitle } = usePlannedActForm(initialAct);
   const { values } = formProps.formik;
   const remindMinutes = reminderOffsetSchema.safeParse(values.reminder).data;
+  const savedFireAt = initialAct.id ? getFireAt(initialAct) : undefined;
   const reminderHint =
     remindMinutes === undefined
       ? undefined
-      : describeReminderTime({ dueAt: values.dueAt, remindMinutes }, now);
+      : describeReminderTime({ dueAt: values.dueAt, remindMinutes }, now, savedFireAt);
 
   return (
     <FormScreen

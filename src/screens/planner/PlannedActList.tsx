@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { GroupedRow } from '@/components/list/GroupedRow';
 import { usePlannedActActions } from '@/hooks/planner/usePlannedActActions';
-import { formatDue, formatHorseNames } from '@/selectors/plannedActText';
+import { formatDue, formatShortHorseNames } from '@/selectors/plannedActText';
 import type { Occurrence, PlannerSection } from '@/selectors/plannerSections';
 
 import { PlannedActRow } from './PlannedActRow';
@@ -26,7 +26,7 @@ type Props = Pick<
 export function PlannedActList({
   now,
   action,
-  formatDetail = formatHorseNames,
+  formatDetail = formatShortHorseNames,
   ...listProps
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -51,7 +51,7 @@ export function PlannedActList({
             act={act}
             subtitle={[formatDue(act, now, section.kind === 'day'), formatDetail(act)]
               .filter(Boolean)
-              .join(' · ')}
+              .join(section.kind === 'period' ? '\n' : ' · ')}
             now={now}
             onPress={() => navigation.navigate('PlannedActDetail', { plannedActId: act.id })}
             onComplete={() => completeAct(act)}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -10,6 +11,8 @@ import type { Occurrence } from '@/selectors/plannerSections';
 
 import { getActIcon, getActTone, STATUS_BADGES } from './actAppearance';
 
+// In a narrower window the icon would leave the title a word per line.
+const MIN_WIDTH_FOR_ICON = 350;
 const PROJECTED_BADGE = { label: 'Repeat', icon: 'repeat' } as const;
 
 type Props = {
@@ -21,13 +24,15 @@ type Props = {
 };
 
 export function PlannedActRow({ act, subtitle, now, onPress, onComplete }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   const canComplete = act.status === 'planned' && !act.isProjected;
   return (
     <ListRow
       title={act.title}
       subtitle={subtitle}
       subtitleTone={isOverdue(act, now) ? 'danger' : 'neutral'}
-      leading={<IconTile icon={getActIcon(act).icon} tone={getActTone(act, now)} />}
+      leading={hasIcon && <IconTile icon={getActIcon(act).icon} tone={getActTone(act, now)} />}
       trailing={
         !canComplete && <Badge {...(act.isProjected ? PROJECTED_BADGE : STATUS_BADGES[act.status])} />
       }

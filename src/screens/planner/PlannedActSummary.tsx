@@ -25,7 +25,7 @@ export function PlannedActSummary({ act }: { readonly act: PlannedAct }): ReactE
   const navigation = useNavigation();
   const now = useNow();
   const { careKind, doneCareActId } = act;
-  const categoryLabel = PLANNED_ACT_CATEGORY_LABELS[act.category];
+  const kindLabels = [PLANNED_ACT_CATEGORY_LABELS[act.category], careKind && CARE_KIND_LABELS[careKind]];
   const nextDueAt = act.status === 'planned' ? getNextDueAt(act.dueAt, act) : null;
 
   return (
@@ -40,7 +40,7 @@ export function PlannedActSummary({ act }: { readonly act: PlannedAct }): ReactE
           />
         }
         title={act.title}
-        subtitle={careKind ? `${categoryLabel} · ${CARE_KIND_LABELS[careKind]}` : categoryLabel}
+        subtitle={kindLabels.filter((label) => label && label !== act.title).join(' · ')}
       >
         {isOverdue(act, now) ? (
           <Badge label={formatOverdue(act, now)} icon="alert-circle" tone="danger" />

@@ -3,17 +3,19 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useFinishedActs } from '@/hooks/planner/useFinishedActs';
+import { useRowLimit } from '@/hooks/planner/useRowLimit';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { buildHistorySections } from '@/selectors/plannerSections';
+import { useListFinishedPlannedActsQuery } from '@/store/plannedActsApi';
 
 import { PlannedActList } from './PlannedActList';
 import { QueryBoundary } from '../shared/QueryBoundary';
 
 export function PlannerHistoryScreen({ navigation }: ScreenProps<'PlannerHistory'>): ReactElement {
   const now = useNow();
-  const { query, loadNextPage } = useFinishedActs();
+  const { limit, raiseLimit } = useRowLimit();
+  const query = useListFinishedPlannedActsQuery({ limit });
   return (
     <Screen header={<StackHeader title="Done and skipped" onBack={navigation.goBack} />}>
       <QueryBoundary query={query}>
@@ -25,7 +27,11 @@ export function PlannerHistoryScreen({ navigation }: ScreenProps<'PlannerHistory
               message="Acts that you mark as done or skip are kept here."
             />
           ) : (
-            <PlannedActList sections={buildHistorySections(acts)} now={now} onEndReached={loadNextPage} />
+            <PlannedActList
+              sections={buildHistorySections(acts)}
+              now={now}
+              onEndReached={() => raiseLimit(acts)}
+            />
           )
         }
       </QueryBoundary>

@@ -54,7 +54,7 @@ describe('planner', () => {
 
     await pressButton(DONE_BUTTON);
 
-    expect(screen.getByText('16 Jan, 14:00 · Apollo')).toBeOnTheScreen();
+    expect(screen.getByText('16 Jan, 14:00 Apollo')).toBeOnTheScreen();
   });
 
   it('undoes a completion', async () => {
@@ -62,6 +62,28 @@ describe('planner', () => {
     await pressButton(DONE_BUTTON);
 
     await pressButton('Undo');
+
+    expect(await listOpenActs()).toMatchObject([{ id: weeklyAct.id }]);
+  });
+
+  it('keeps the calendar when the last act is completed', async () => {
+    await openPlanner(buildActDueAt('2027-01-09T14:00'));
+
+    await pressButton(DONE_BUTTON);
+
+    expect(screen.getByText('Completed')).toBeOnTheScreen();
+  });
+
+  it('leaves a health act planned when its Care form is closed', async () => {
+    const { listOpenActs } = await openPlanner({
+      ...weeklyAct,
+      title: 'Deworming',
+      category: 'health',
+      careKind: 'deworming',
+    });
+    await pressButton('Mark Deworming done for Apollo');
+
+    await pressButton('Close');
 
     expect(await listOpenActs()).toMatchObject([{ id: weeklyAct.id }]);
   });
@@ -86,6 +108,19 @@ describe('planner', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a horse’s Plan tab', () => {
+  it('lists an act that was planned from it', async () => {
+    await renderApp(buildPlannerRecords());
+    await pressButton(/^Apollo/);
+    await pressButton('Plan', 'tab');
+
+    await pressButton('Plan an act');
+    await pressButton('Save act');
+
+    expect(screen.getByRole('button', { name: 'Mark Vaccination done for Apollo' })).toBeOnTheScreen();
   });
 });
 

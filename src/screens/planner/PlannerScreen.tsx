@@ -6,9 +6,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Column } from '@/components/layout/Column';
 import { useNow } from '@/hooks/useNow';
-import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
-import { useListFinishedPlannedActsQuery, useListOpenPlannedActsQuery } from '@/store/plannedActsApi';
-import { combineQueries } from '@/store/queryResult';
+import { useHasPlannedActsQuery } from '@/store/plannedActsApi';
 import { toDateString, type DateString } from '@/utils/dates';
 
 import { ListView } from './ListView';
@@ -29,11 +27,8 @@ export function PlannerScreen(): ReactElement {
   // Until a day is picked, the selection follows the current date.
   const [pickedDay, setPickedDay] = useState<DateString | null>(null);
   const selectedDay = pickedDay ?? toDateString(now);
-  const query = combineQueries({
-    openActs: useListOpenPlannedActsQuery({}),
-    finishedActs: useListFinishedPlannedActsQuery({ limit: 1 }),
-  });
-  const hasActs = Boolean(query.data?.openActs.length || query.data?.finishedActs.length);
+  const query = useHasPlannedActsQuery();
+  const hasActs = query.data ?? false;
   const addAction = {
     label: 'Plan an act',
     icon: 'plus',
@@ -41,18 +36,29 @@ export function PlannerScreen(): ReactElement {
       navigation.navigate('PlannedActForm', hasActs && view === 'month' ? { day: selectedDay } : undefined),
   } as const;
 
-  function renderView(openActs: readonly PlannedActWithHorses[]): ReactElement {
-    const header = (
-      <Column>
-        <SegmentedControl label="Planner view" options={VIEW_OPTIONS} value={view} onChange={setView} />
-        {openActs.length > 0 && <ReminderPermissionPrompt />}
-      </Column>
-    );
-    const viewProps = { header, openActs, now };
-    if (view === 'list') return <ListView {...viewProps} addAction={addAction} />;
+  const header = (
+    <Column>
+      <SegmentedControl label="Planner view" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      <ReminderPermissionPrompt />
+    </Column>
+  );
+
+  function renderContent(): ReactElement {
+    if (!hasActs) {
+      return (
+        <EmptyState
+          illustration="planner"
+          title="Nothing planned yet"
+          message="Plan vaccinations, the farrier and lessons, and get a reminder in time."
+          action={addAction}
+        />
+      );
+    }
+    if (view === 'list') return <ListView header={header} now={now} addAction={addAction} />;
     return (
       <MonthView
-        {...viewProps}
+        header={header}
+        now={now}
         selectedDay={selectedDay}
         onSelectDay={setPickedDay}
         onAdd={addAction.onPress}
@@ -62,20 +68,7 @@ export function PlannerScreen(): ReactElement {
 
   return (
     <TabScreen title="Planner" action={hasActs && <IconButton variant="filled" {...addAction} />}>
-      <QueryBoundary query={query}>
-        {({ openActs }) =>
-          hasActs ? (
-            renderView(openActs)
-          ) : (
-            <EmptyState
-              illustration="planner"
-              title="Nothing planned yet"
-              message="Plan vaccinations, the farrier and lessons, and get a reminder in time."
-              action={addAction}
-            />
-          )
-        }
-      </QueryBoundary>
+      <QueryBoundary query={query}>{renderContent}</QueryBoundary>
     </TabScreen>
   );
 }

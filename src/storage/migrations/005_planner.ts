@@ -14,7 +14,9 @@ export const plannerMigration = `
     updatedAt TEXT NOT NULL,
     deleted INTEGER NOT NULL
   );
-  CREATE INDEX open_acts_by_time ON planned_acts (dueAt) WHERE deleted = 0 AND status = 'planned';
+  -- Covers the query of each horse's next act.
+  CREATE INDEX open_acts_by_time ON planned_acts (dueAt, title, horseIds)
+  WHERE deleted = 0 AND status = 'planned';
   CREATE INDEX finished_acts_by_time ON planned_acts (dueAt) WHERE deleted = 0 AND status != 'planned';
 
   -- Starts from the few death movements, instead of reading the latest movement of every horse.

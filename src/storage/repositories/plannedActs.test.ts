@@ -14,8 +14,8 @@ import { deleteRecords } from '../records';
 import {
   getNextPlannedActs,
   getPlannedAct,
+  listCalendarActs,
   listFinishedPlannedActs,
-  listFinishedPlannedActsInRange,
   listOpenHealthActs,
   listOpenPlannedActs,
   savePlannedAct,
@@ -106,14 +106,14 @@ describe('finished acts', () => {
     expect(acts).toMatchObject([doneAct]);
   });
 
-  it('lists those that were due within a range', async () => {
+  it('limits those of the calendar to its range', async () => {
     const database = await createTestDatabase(RECORDS);
 
-    const acts = await database.read((reader) =>
-      listFinishedPlannedActsInRange(reader, { start: skippedAct.dueAt, end: sharedAct.dueAt }),
+    const { finishedActs } = await database.read((reader) =>
+      listCalendarActs(reader, { start: skippedAct.dueAt, end: sharedAct.dueAt }),
     );
 
-    expect(acts).toMatchObject([skippedAct]);
+    expect(finishedActs).toMatchObject([skippedAct]);
   });
 });
 
