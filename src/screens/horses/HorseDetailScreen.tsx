@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createElement, useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,16 +12,18 @@ import { PrescriptionsTab } from '../prescriptions/PrescriptionsTab';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 import { TabbedDetailScreen } from '../shared/TabbedDetailScreen';
 
-const TABS = [
-  { value: 'movements', label: 'Movements', TabList: MovementsTab },
-  { value: 'care', label: 'Care', TabList: CareTab },
-  { value: 'plan', label: 'Plan', TabList: PlanTab },
-  { value: 'prescriptions', label: 'Prescriptions', TabList: PrescriptionsTab },
+const TAB_OPTIONS = [
+  { value: 'movements', label: 'Movements' },
+  { value: 'care', label: 'Care' },
+  { value: 'plan', label: 'Plan' },
+  { value: 'prescriptions', label: 'Prescriptions' },
 ] as const;
 
+const TAB_LISTS = { movements: MovementsTab, care: CareTab, plan: PlanTab, prescriptions: PrescriptionsTab };
+
 export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetail'>): ReactElement {
-  const { horseId, tab } = route.params;
-  const { value: selectedTab, TabList } = TABS.find(({ value }) => value === tab) ?? TABS[0];
+  const { horseId, tab: selectedTab = 'movements' } = route.params;
+  const [areDetailsExpanded, setAreDetailsExpanded] = useState(false);
   const query = useGetHorseQuery(horseId);
 
   return (
@@ -37,16 +39,21 @@ export function HorseDetailScreen({ navigation, route }: ScreenProps<'HorseDetai
               onPress={() => navigation.navigate('HorseForm', { horseId })}
             />
           }
-          summary={<HorseOverview horse={horse} />}
+          summary={
+            <HorseOverview
+              horse={horse}
+              isExpanded={areDetailsExpanded}
+              onChangeExpanded={setAreDetailsExpanded}
+            />
+          }
           tabs={{
             label: 'Records',
-            options: TABS,
+            options: TAB_OPTIONS,
             value: selectedTab,
-            onChange: (nextTab) => navigation.setParams({ tab: nextTab }),
+            onChange: (tab) => navigation.setParams({ tab }),
           }}
-        >
-          {(listHeader) => <TabList horse={horse} header={listHeader} />}
-        </TabbedDetailScreen>
+          renderList={(tab, header) => createElement(TAB_LISTS[tab], { horse, header })}
+        />
       )}
     </ScreenQueryBoundary>
   );

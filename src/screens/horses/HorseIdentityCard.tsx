@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -10,10 +10,16 @@ import type { Horse } from '@/models/records';
 import { createThemedStyles } from '@/theme';
 import { formatLongDate } from '@/utils/dateFormat';
 
+export type ExpansionProps = {
+  readonly isExpanded: boolean;
+  readonly onChangeExpanded: (isExpanded: boolean) => void;
+};
+
+type Props = ExpansionProps & { readonly horse: Horse };
+
 /** Shows the two identifiers. The other details are collapsed, to leave room for the horse's records. */
-export function HorseIdentityCard({ horse }: { readonly horse: Horse }): ReactElement {
+export function HorseIdentityCard({ horse, isExpanded, onChangeExpanded }: Props): ReactElement {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card style={styles.card}>
       <Column gap="sm" style={styles.values}>
@@ -33,7 +39,7 @@ export function HorseIdentityCard({ horse }: { readonly horse: Horse }): ReactEl
         icon={isExpanded ? 'chevron-up' : 'chevron-down'}
         label={isExpanded ? 'Fewer details' : 'More details'}
         color="textMuted"
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => onChangeExpanded(!isExpanded)}
         style={styles.toggle}
       />
     </Card>

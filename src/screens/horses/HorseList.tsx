@@ -18,7 +18,7 @@ import { HorseFilterChips } from './HorseFilterChips';
 import { HorseListEmptyState } from './HorseListEmptyState';
 import { HorseListItem } from './HorseListItem';
 
-// A keystroke can replace every mounted row, so few are mounted beyond the visible ones.
+// A keystroke can change every mounted row, so few are mounted beyond the visible ones.
 const RENDER_WINDOW_PROPS = { initialNumToRender: 8, maxToRenderPerBatch: 8, windowSize: 3 } as const;
 
 type Props = {
@@ -61,6 +61,8 @@ export function HorseList({ horses, places, conflictedHorseIds, nextActsByHorseI
         {...RENDER_WINDOW_PROPS}
         ref={listRef}
         data={listedHorses}
+        // Rows hold no state, so a search can update the mounted ones, which is faster than replacing them.
+        keyExtractor={(_horse, index) => String(index)}
         onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={
           <HorseListEmptyState

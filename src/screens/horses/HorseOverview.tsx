@@ -11,7 +11,7 @@ import { describeHorse, describePresence } from '@/selectors/horseDescription';
 import { useListPlacesQuery } from '@/store/placesApi';
 
 import { DuplicateMicrochipBanner } from './DuplicateMicrochipBanner';
-import { HorseIdentityCard } from './HorseIdentityCard';
+import { HorseIdentityCard, type ExpansionProps } from './HorseIdentityCard';
 import { getHorseStatusIcon } from './horseStatusIcon';
 import { HorseAvatar } from '../shared/HorseAvatar';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
@@ -22,8 +22,10 @@ const MOVEMENT_ACTIONS = [
   { mode: 'move', label: 'Move' },
 ] as const;
 
+type Props = ExpansionProps & { readonly horse: HorseWithStatus };
+
 /** The blocks above the tabs of Horse detail. */
-export function HorseOverview({ horse }: { readonly horse: HorseWithStatus }): ReactElement {
+export function HorseOverview({ horse, ...expansionProps }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { data: places } = useListPlacesQuery();
@@ -37,7 +39,7 @@ export function HorseOverview({ horse }: { readonly horse: HorseWithStatus }): R
       >
         {places && <Badge {...getHorseStatusIcon(horse)} label={describePresence(horse, places, now)} />}
       </DetailHeader>
-      <HorseIdentityCard horse={horse} />
+      <HorseIdentityCard {...expansionProps} horse={horse} />
       <DuplicateMicrochipBanner horse={horse} />
       {horse.isDeceased ? (
         <Banner

@@ -98,7 +98,7 @@ describe('Horse detail', () => {
     expect(screen.queryByText('Needs review')).toBeNull();
   });
 
-  it('keeps the summary mounted across a tab switch', async () => {
+  it('keeps the details expanded across a tab switch', async () => {
     await renderApp({ horse: [{ ...bijou, ownerDetails: 'Marie Dupont' }] });
     await pressButton(/^Bijou/);
     await pressButton('More details');

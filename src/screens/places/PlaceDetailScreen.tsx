@@ -42,7 +42,9 @@ type PlaceDetailProps = { readonly place: Place; readonly presentHorses: readonl
 
 function PlaceDetail({ place, presentHorses }: PlaceDetailProps): ReactElement {
   const navigation = useNavigation();
-  const [tab, setTab] = useState<'present' | 'movements'>(place.archived ? 'movements' : 'present');
+  const [selectedTab, setSelectedTab] = useState<'present' | 'movements'>(
+    place.archived ? 'movements' : 'present',
+  );
   const selection = useHorseSelection(presentHorses.map(({ id }) => id));
   const tabOptions = [
     { value: 'present', label: `Present ${presentHorses.length}` },
@@ -76,24 +78,24 @@ function PlaceDetail({ place, presentHorses }: PlaceDetailProps): ReactElement {
       title={place.name}
       headerActions={headerActions}
       summary={<PlaceOverview place={place} />}
-      tabs={{ label: 'Records', options: tabOptions, value: tab, onChange: setTab }}
+      tabs={{ label: 'Records', options: tabOptions, value: selectedTab, onChange: setSelectedTab }}
       footer={
-        tab === 'present' &&
+        selectedTab === 'present' &&
         presentHorses.length > 0 && <SelectionActionBar horseIds={selection.selectedIds} />
       }
-    >
-      {(listHeader) =>
+      renderList={(tab, header) =>
         tab === 'present' ? (
           <PresentHorseList
             place={place}
             horses={presentHorses}
             selection={selection}
+            header={header}
             onRecordEntry={openEntryForm}
           />
         ) : (
-          <PlaceMovementList placeId={place.id} header={listHeader} />
+          <PlaceMovementList placeId={place.id} header={header} />
         )
       }
-    </TabbedDetailScreen>
+    />
   );
 }

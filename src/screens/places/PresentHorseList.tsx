@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useScrollProps } from '@/components/layout/useScrollProps';
 import { CheckboxRow } from '@/components/list/CheckboxRow';
 import { GroupedRow } from '@/components/list/GroupedRow';
 import type { HorseSelection } from '@/hooks/places/useHorseSelection';
@@ -18,10 +19,12 @@ type Props = {
   readonly place: Place;
   readonly horses: readonly HorseSummary[];
   readonly selection: HorseSelection;
+  readonly header: ReactElement;
   readonly onRecordEntry: () => void;
 };
 
-export function PresentHorseList({ place, horses, selection, onRecordEntry }: Props): ReactElement {
+export function PresentHorseList({ place, horses, selection, header, onRecordEntry }: Props): ReactElement {
+  const scrollProps = useScrollProps();
   const { selectedIds, isSelected, setSelected } = selection;
   const areAllSelected = selectedIds.length === horses.length;
   const toggleAllAction = {
@@ -33,13 +36,19 @@ export function PresentHorseList({ place, horses, selection, onRecordEntry }: Pr
       ),
   };
 
-  if (horses.length === 0) return <EmptyPlaceState place={place} onRecordEntry={onRecordEntry} />;
   return (
     <FlatList
+      {...scrollProps}
       data={horses}
       ListHeaderComponent={
-        <SectionHeader title={`${selectedIds.length} selected`} action={toggleAllAction} />
+        <>
+          {header}
+          {horses.length > 0 && (
+            <SectionHeader title={`${selectedIds.length} selected`} action={toggleAllAction} />
+          )}
+        </>
       }
+      ListEmptyComponent={<EmptyPlaceState place={place} onRecordEntry={onRecordEntry} />}
       renderItem={({ item: horse, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === horses.length - 1}>
           <CheckboxRow

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { SkeletonList } from '@/components/feedback/SkeletonList';
@@ -18,16 +18,10 @@ export function QueryBoundary<Data>({ query, listHeader, children }: Props<Data>
   const scrollProps = useScrollProps();
 
   if (query.data !== undefined && !query.isError) return children(query.data);
-  // Unlike a ScrollView, a FlatList can be nested in the list of a `TabbedDetailScreen`.
   return (
-    <FlatList
-      {...scrollProps}
-      data={null}
-      renderItem={null}
-      ListHeaderComponent={<>{listHeader}</>}
-      ListFooterComponent={
-        query.isError ? <ErrorState isCompact onRetry={query.refetch} /> : <SkeletonList />
-      }
-    />
+    <ScrollView {...scrollProps}>
+      {listHeader}
+      {query.isError ? <ErrorState isCompact onRetry={query.refetch} /> : <SkeletonList />}
+    </ScrollView>
   );
 }

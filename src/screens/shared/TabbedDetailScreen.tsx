@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { ChoiceProps } from '@/components/choice';
 import { Column } from '@/components/layout/Column';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useScrollProps } from '@/components/layout/useScrollProps';
 import { createThemedStyles } from '@/theme';
+
+import { TabPanel } from './TabPanel';
 
 // The scroll offset at which the name in the summary has left the screen.
 const TITLE_OFFSET = 56;
@@ -17,17 +18,17 @@ type Props<Tab extends string> = {
   /** Shown in the bar once the summary has scrolled away. */
   readonly title: string;
   readonly headerActions: ReactNode;
-  /** The blocks above the tabs. */
+  /** The blocks above the tabs. Each tab renders a copy, so their state belongs in the caller. */
   readonly summary: ReactNode;
   readonly tabs: ChoiceProps<Tab>;
   readonly footer?: ReactNode;
-  /** Returns the selected tab's virtualised list, which starts with `listHeader`. */
-  readonly children: (listHeader: ReactElement) => ReactElement;
+  /** Returns a virtualised list that spreads `useScrollProps()` and starts with `header`. */
+  readonly renderList: (tab: Tab, header: ReactElement) => ReactElement;
 };
 
 /**
- * A detail screen whose summary scrolls away with the selected tab's list. That list is nested in an outer
- * one, which scrolls and virtualises it, so a tab switch neither remounts the summary nor resets the offset.
+ * A detail screen whose summary scrolls away with the selected tab's list. Every list stays mounted and takes
+ * over the scroll offset when it is selected, so a switch neither moves the summary nor shows a loading state.
  */
 export function TabbedDetailScreen<Tab extends string>({
   title,
@@ -35,25 +36,36 @@ export function TabbedDetailScreen<Tab extends string>({
   summary,
   tabs,
   footer,
-  children,
+  renderList,
 }: Props<Tab>): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
-  const scrollProps = useScrollProps();
-  const viewportBottomRef = useRef(0);
-  const [minHeight, setMinHeight] = useState(0);
+  const summaryOffsetRef = useRef(0);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
+  // False in the first render, so that the hidden lists do not delay opening the screen.
+  const shouldMountAllTabs = useDeferredValue(true, false);
+  const mountedTabs = tabs.options
+    .map(({ value }) => value)
+    .filter((tab) => shouldMountAllTabs || tab === tabs.value);
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    viewportBottomRef.current = nativeEvent.contentOffset.y + nativeEvent.layoutMeasurement.height;
-    setIsTitleVisible(nativeEvent.contentOffset.y > TITLE_OFFSET);
+  function handleScroll(offset: number): void {
+    summaryOffsetRef.current = Math.max(0, Math.min(offset, summaryHeight));
+    setIsTitleVisible(offset > TITLE_OFFSET);
   }
 
-  function selectTab(tab: Tab): void {
-    // Without this height, a shorter tab would clamp the scroll offset and move the tabs.
-    setMinHeight(viewportBottomRef.current);
-    tabs.onChange(tab);
-  }
+  const listHeader = (
+    <View style={styles.block}>
+      <Column
+        style={styles.block}
+        onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
+      >
+        {summary}
+      </Column>
+      <SegmentedControl {...tabs} />
+    </View>
+  );
 
   return (
     <Screen
@@ -66,24 +78,28 @@ export function TabbedDetailScreen<Tab extends string>({
       }
       footer={footer}
     >
-      <FlatList
-        {...scrollProps}
-        contentContainerStyle={[scrollProps.contentContainerStyle, { minHeight }]}
-        data={null}
-        renderItem={null}
-        onScroll={handleScroll}
-        ListHeaderComponent={
-          <Column>
-            {summary}
-            <SegmentedControl {...tabs} onChange={selectTab} />
-          </Column>
-        }
-        ListFooterComponent={children(<View style={styles.listHeader} />)}
-      />
+      <View
+        style={styles.viewport}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      >
+        {mountedTabs.map((tab) => (
+          <TabPanel
+            key={tab}
+            isSelected={tab === tabs.value}
+            offsetRef={summaryOffsetRef}
+            // Even an empty list must be able to scroll the whole summary away.
+            minContentHeight={summaryHeight + viewportHeight}
+            onScroll={handleScroll}
+          >
+            {renderList(tab, listHeader)}
+          </TabPanel>
+        ))}
+      </View>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  listHeader: { height: spacing.md },
+  viewport: { flex: 1 },
+  block: { paddingBottom: spacing.md },
 }));
