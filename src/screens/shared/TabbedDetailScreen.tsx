@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { ChoiceProps } from '@/components/choice';
 import { Column } from '@/components/layout/Column';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, useTheme } from '@/theme';
 
 import { TabPanel } from './TabPanel';
 
@@ -40,9 +41,11 @@ export function TabbedDetailScreen<Tab extends string>({
 }: Props<Tab>): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
+  const { sizes } = useTheme();
+  // The height without a footer, because only some tabs have one.
+  const viewportHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - sizes.header;
   const summaryOffsetRef = useRef(0);
   const [summaryHeight, setSummaryHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
   // False in the first render, so that the hidden lists do not delay opening the screen.
   const shouldMountAllTabs = useDeferredValue(true, false);
@@ -78,28 +81,22 @@ export function TabbedDetailScreen<Tab extends string>({
       }
       footer={footer}
     >
-      <View
-        style={styles.viewport}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      >
-        {mountedTabs.map((tab) => (
-          <TabPanel
-            key={tab}
-            isSelected={tab === tabs.value}
-            offsetRef={summaryOffsetRef}
-            // Even an empty list must be able to scroll the whole summary away.
-            minContentHeight={summaryHeight + viewportHeight}
-            onScroll={handleScroll}
-          >
-            {renderList(tab, listHeader)}
-          </TabPanel>
-        ))}
-      </View>
+      {mountedTabs.map((tab) => (
+        <TabPanel
+          key={tab}
+          isSelected={tab === tabs.value}
+          offsetRef={summaryOffsetRef}
+          // Even an empty list must be able to scroll the whole summary away.
+          minContentHeight={summaryHeight + viewportHeight}
+          onScroll={handleScroll}
+        >
+          {renderList(tab, listHeader)}
+        </TabPanel>
+      ))}
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  viewport: { flex: 1 },
   block: { paddingBottom: spacing.md },
 }));
