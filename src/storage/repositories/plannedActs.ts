@@ -58,7 +58,7 @@ export async function listOpenPlannedActs(
   return horseId ? filterByHorses(acts, [horseId]) : acts;
 }
 
-export interface HealthActFilter {
+interface HealthActFilter {
   readonly horseIds: readonly string[];
   readonly careKind: CareKind;
 }
@@ -94,7 +94,7 @@ export function listFinishedPlannedActs(
 }
 
 /** Both lists come from one read, so an act that changes status is never in both or in neither. */
-export interface PlannedActLists {
+interface PlannedActLists {
   readonly openActs: PlannedActWithHorses[];
   readonly finishedActs: PlannedActWithHorses[];
 }
@@ -142,7 +142,7 @@ export async function getNextPlannedActs(reader: SqlReader): Promise<Record<stri
   return nextActs;
 }
 
-export interface PlannedActInput extends PlannedActDetails {
+interface PlannedActInput extends PlannedActDetails {
   /** Absent for a new act. */
   readonly id?: string;
 }
