@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createApiClient, type AccountApi, type ApiClient } from '@/api/apiClient';
 import { DEFAULT_NOTIFICATION_PREFS } from '@/models/notification';
@@ -16,6 +15,7 @@ import {
   buildPrescription,
 } from '@/test/builders';
 import { buildJpegBytes } from '@/test/fakes/images';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createInMemoryServer, IN_MEMORY_CODE } from './server';
 import { createPhoneNumber, readSmsCode } from '../../e2e/support/accounts';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createApiClient } from './apiClient';
