@@ -3,10 +3,6 @@ export type UploadState = 'pending' | 'uploading' | 'done' | 'failed';
 /** A photo whose file is not on this device is `notDownloaded`, or `notOnServer` after a 404. */
 export type PhotoState = UploadState | 'notDownloaded' | 'notOnServer';
 
-export function isOnDevice(state: PhotoState): state is UploadState {
-  return state !== 'notDownloaded' && state !== 'notOnServer';
-}
-
 /** What is needed to reopen a form after Android has destroyed the app behind the photo picker. */
 export interface FormSnapshot {
   readonly route: { readonly name: string; readonly params?: object };

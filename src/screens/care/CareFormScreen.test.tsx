@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { listAllRecords } from '@/storage/records';
 import { buildCareAct, buildHorse, buildPlannedAct, buildPrescription } from '@/test/builders';
 import { buildJpegBytes } from '@/test/fakes/images';
-import { renderHorseTab } from '@/test/renderHorseTab';
 import { fillField, pickDateTime, pressButton } from '@/test/renderApp';
+import { renderHorseTab } from '@/test/renderHorseTab';
 import type { RecordSet } from '@/test/testDatabase';
 import { listPhotoFileKeys } from '@/test/testPhotos';
 

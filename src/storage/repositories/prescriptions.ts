@@ -63,7 +63,7 @@ export function listPrescriptions(reader: SqlReader, horseId: string): Promise<P
   ]);
 }
 
-export interface LinkOptionFilter {
+interface LinkOptionFilter {
   readonly horseIds: readonly string[];
   /** These records come first. */
   readonly selectedIds: readonly string[];
