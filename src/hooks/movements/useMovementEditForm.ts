@@ -86,7 +86,9 @@ export function useMovementEditForm(
 
   return {
     formProps,
-    selectablePlaces: places.filter(({ id, archived }) => !archived || id === movement.placeId),
+    selectablePlaces: places.filter(
+      ({ id, archived }) => id === movement.placeId || (!archived && id !== transferExit?.placeId),
+    ),
     reasons: [
       ...new Set([...listReasons(mode, findAdjacentMovements(horse.history, movement)), movement.reason]),
     ],
