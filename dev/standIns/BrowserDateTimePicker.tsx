@@ -1,4 +1,3 @@
-
 import type { DateTimePickerProps } from '@/components/form/DateTimePickerContext';
 import { DateTimePickerSheet } from '@/components/form/DateTimePickerSheet';
 import { type ReactElement, useState } from 'react';

@@ -1,4 +1,3 @@
-
 import { Card } from '@/components/Card';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';

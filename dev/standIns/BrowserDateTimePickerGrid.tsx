@@ -1,4 +1,3 @@
-
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createThemedStyles } from '@/theme';

@@ -1,13 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CareRoutes } from './areaRoutes/care';
-import type { HorseRoutes } from './areaRoutes/horse';
-import type { MovementRoutes } from './areaRoutes/movement';
-import type { NotificationRoutes } from './areaRoutes/notification';
-import type { PlannerRoutes } from './areaRoutes/planner';
-import type { PrescriptionRoutes } from './areaRoutes/prescription';
-import type { SettingsRoutes } from './areaRoutes/settings';
+import type { MovementMode } from '@/models/movements/drafts';
+import type { CareKind } from '@/models/records';
+import type { DateString, Timestamp } from '@/utils/dates';
 
 export type AuthStackParamList = {
   Welcome: undefined;
@@ -22,13 +18,57 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type MainStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & HorseRoutes &
-  MovementRoutes &
-  CareRoutes &
-  PrescriptionRoutes &
-  PlannerRoutes &
-  NotificationRoutes &
-  SettingsRoutes;
+export type MainStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  HorseDetail: { horseId: string; tab?: 'movements' | 'care' | 'plan' | 'prescriptions' };
+  /** `placeId` preselects the place of a new horse's first entry. */
+  HorseForm: { horseId?: string; placeId?: string } | undefined;
+  PlaceDetail: { placeId: string };
+  PlaceForm: { placeId?: string } | undefined;
+  ArchivedPlaces: undefined;
+
+  MovementForm: {
+    horseIds: string[];
+    mode: MovementMode;
+    /** The place of an entry or an exit, or the destination of a move. */
+    placeId?: string;
+    at?: Timestamp;
+    /** The form was opened from another movement form, and returns to it after saving. */
+    isQuickFix?: boolean;
+  };
+  MovementEdit: { movementId: string };
+  /** Adds the movement that is missing before `nextMovementId`. */
+  MovementRepair: { nextMovementId: string };
+
+  CareForm: {
+    horseIds: string[];
+    kind?: CareKind;
+    /** The health act that saving completes. */
+    plannedActId?: string;
+  };
+  CareEdit: { careActId: string };
+
+  PrescriptionDetail: { prescriptionId: string };
+  PrescriptionForm: { horseIds: string[] };
+  PrescriptionEdit: { prescriptionId: string };
+  PageViewer: { pageKeys: string[]; initialIndex?: number };
+
+  PlannedActDetail: { plannedActId: string };
+  PlannedActForm: { horseIds?: string[]; day?: DateString } | undefined;
+  PlannedActEdit: { plannedActId: string };
+  PlannerHistory: undefined;
+
+  Notifications: undefined;
+  NotificationSettings: undefined;
+
+  AccountDetails: undefined;
+  RejectedChanges: undefined;
+  Referral: undefined;
+  ReferralCode: undefined;
+  DeleteAccount: undefined;
+  DeleteAccountCode: undefined;
+};
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
   AuthStackParamList,

@@ -1,4 +1,0 @@
-export type NotificationRoutes = {
-  Notifications: undefined;
-  NotificationSettings: undefined;
-};

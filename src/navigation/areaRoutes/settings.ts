@@ -1,8 +1,0 @@
-export type SettingsRoutes = {
-  AccountDetails: undefined;
-  RejectedChanges: undefined;
-  Referral: undefined;
-  ReferralCode: undefined;
-  DeleteAccount: undefined;
-  DeleteAccountCode: undefined;
-};
