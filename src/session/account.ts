@@ -27,24 +27,16 @@ interface AccountOptions {
   readonly phone: string;
   readonly token: string;
   readonly database: Database;
-  readonly onUnauthorized: () => void;
 }
 
 export function startAccount(
   services: Services,
-  { userId, phone, token, database, onUnauthorized }: AccountOptions,
+  { userId, phone, token, database }: AccountOptions,
 ): Account {
   const { network, appState, notifications, push } = services;
   const api = services.api.authorize(token);
-  const sync = createSyncEngine({
-    database,
-    api,
-    network,
-    appState,
-    getNow: () => new Date(),
-    onUnauthorized,
-  });
-  const photos = startAccountPhotos(services, { phone, database, api, sync, onUnauthorized });
+  const sync = createSyncEngine({ database, api, network, appState, getNow: () => new Date() });
+  const photos = startAccountPhotos(services, { phone, database, api, sync });
   const reminders = createReminderEngine({ database, appState, notifications });
 
   // A failure is repaired after the next sync.

@@ -15,16 +15,15 @@ interface AccountPhotosOptions {
   readonly database: Database;
   readonly api: MediaApi;
   readonly sync: SyncEngine;
-  readonly onUnauthorized: () => void;
 }
 
 export function startAccountPhotos(
   { createId, files, images, network }: Services,
-  { phone, database, api, sync, onUnauthorized }: AccountPhotosOptions,
+  { phone, database, api, sync }: AccountPhotosOptions,
 ): AccountPhotos {
   const directory = `${getStorageName(phone)}/photos`;
   const photoStore = createPhotoStore({ database, directory, createId, files, images });
-  const transfer = createPhotoTransfer({ api, database, network, photoStore, sync, onUnauthorized });
+  const transfer = createPhotoTransfer({ api, database, network, photoStore, sync });
   void transfer.requestTransfer();
   return { ...photoStore, ...createLibraryPicker(database, images, photoStore), ...transfer };
 }

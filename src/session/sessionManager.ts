@@ -55,8 +55,7 @@ export function createSessionManager(services: Services): SessionManager {
     const { userId: ownerId } = await database.read(getSyncState);
     if (token && ownerId === userId) {
       activeToken = token;
-      const onUnauthorized = (): void => handleUnauthorized(token);
-      const account = startAccount(services, { userId, phone, token, database, onUnauthorized });
+      const account = startAccount(services, { userId, phone, token, database });
       return setState({ status: 'signedIn', account });
     }
 

@@ -24,7 +24,6 @@ export interface PhotoTransfer {
 
 interface PhotoTransferDependencies extends UploadDependencies {
   readonly sync: SyncEngine;
-  readonly onUnauthorized: () => void;
 }
 
 /** True when the server refused one photo, which says nothing about the others. */
@@ -34,7 +33,7 @@ function isPhotoSpecificError(error: unknown): boolean {
 
 /** Runs beside the sync engine, so that a slow photo never delays records. */
 export function createPhotoTransfer(dependencies: PhotoTransferDependencies): PhotoTransfer {
-  const { api, database, network, photoStore, sync, onUnauthorized } = dependencies;
+  const { api, database, network, photoStore, sync } = dependencies;
   const enqueueDownload = createSerialQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
@@ -48,9 +47,8 @@ export function createPhotoTransfer(dependencies: PhotoTransferDependencies): Ph
       await uploadDuePhotos();
       await downloadAbsentPhotos();
       await scheduleRemainingWork();
-    } catch (error) {
-      if (!isStopped && hasHttpStatus(error, 401)) onUnauthorized();
-      else scheduleRetry(getRetryDelayMs(retryCount + 1));
+    } catch {
+      scheduleRetry(getRetryDelayMs(retryCount + 1));
     }
   });
 

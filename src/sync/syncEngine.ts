@@ -43,7 +43,6 @@ interface SyncEngineDependencies extends Pick<Services, 'network' | 'appState'> 
   readonly database: Database;
   readonly api: SyncApi;
   readonly getNow: () => Date;
-  readonly onUnauthorized: () => void;
 }
 
 /** Runs one sync at a time: on request, after a local edit, on foreground and on reconnection. */
@@ -53,7 +52,6 @@ export function createSyncEngine({
   network,
   appState,
   getNow,
-  onUnauthorized,
 }: SyncEngineDependencies): SyncEngine {
   const activityChanges = createEmitter<SyncActivity>();
   const successes = createEmitter();
@@ -103,7 +101,8 @@ export function createSyncEngine({
   }
 
   async function handleFailure(error: unknown): Promise<void> {
-    if (hasHttpStatus(error, 401)) return onUnauthorized();
+    // The session manager ends the session on a 401, and the queue waits for the next sign-in.
+    if (hasHttpStatus(error, 401)) return;
     // A connection lost during the sync is not a failure.
     if (!activity.isConnected) return scheduleSync(OFFLINE_POLL_INTERVAL_MS);
     // Storing the failure fails too when the disk is full; the retry is scheduled regardless.

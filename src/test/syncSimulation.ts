@@ -84,7 +84,6 @@ export async function createSimulatedDevice(api: SyncApi, initialClockSkewMs: nu
       network,
       appState,
       getNow,
-      onUnauthorized: () => undefined,
     });
     return { database, sync };
   }
