@@ -183,7 +183,8 @@ describe('uploads', () => {
 
   it('ends the session on a 401 and keeps the file', async () => {
     const device = await signInTestDevice();
-    device.server.routeErrors.set('uploadMedia', new ApiError('unauthorized', 401));
+    device.account.sync.stop();
+    device.serverAccount.tokens.clear();
 
     const { pageKeys } = await savePhotographedPrescription(device);
     await vi.advanceTimersByTimeAsync(0);
