@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { IconText } from '@/components/IconText';
 import { ListRow } from '@/components/list/ListRow';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { HorseSummary } from '@/models/horse';
 import { MOVEMENT_TYPE_LABELS } from '@/models/labels';
 import type { NextAct } from '@/models/planner/plannedAct';
@@ -31,10 +32,12 @@ export const HorseListItem = memo(function HorseListItem({
   needsReview,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const mode = horse.currentPlaceId ? 'exit' : 'entry';
   const movementButton = (
     <Button
-      {...MOVEMENT_ICONS[mode]}
+      icon={isNarrow ? undefined : MOVEMENT_ICONS[mode].icon}
+      tone={MOVEMENT_ICONS[mode].tone}
       label={MOVEMENT_TYPE_LABELS[mode]}
       aria-label={`Record ${mode} for ${horse.name}`}
       variant="tonal"
@@ -47,7 +50,7 @@ export const HorseListItem = memo(function HorseListItem({
     <ListRow
       title={horse.name}
       titleVariant="name"
-      leading={<HorseAvatar horse={horse} size="large" />}
+      leading={<HorseAvatar horse={horse} size={isNarrow ? 'medium' : 'large'} />}
       action={horse.isDeceased ? null : movementButton}
       onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}
     >

@@ -11,6 +11,7 @@ import { GroupedRow } from '@/components/list/GroupedRow';
 import type { HorseSelection } from '@/hooks/places/useHorseSelection';
 import type { HorseSummary } from '@/models/horse';
 import type { Place } from '@/models/records';
+import { createThemedStyles } from '@/theme';
 import { formatRelativeDayInSentence } from '@/utils/dateFormat';
 
 import { HorseAvatar } from '../shared/HorseAvatar';
@@ -24,6 +25,7 @@ type Props = {
 };
 
 export function PresentHorseList({ place, horses, selection, header, onRecordEntry }: Props): ReactElement {
+  const styles = useStyles();
   const scrollProps = useScrollProps();
   const { selectedIds, isSelected, setSelected } = selection;
   const areAllSelected = selectedIds.length === horses.length;
@@ -44,7 +46,11 @@ export function PresentHorseList({ place, horses, selection, header, onRecordEnt
         <>
           {header}
           {horses.length > 0 && (
-            <SectionHeader title={`${selectedIds.length} selected`} action={toggleAllAction} />
+            <SectionHeader
+              title={`${selectedIds.length} selected`}
+              action={toggleAllAction}
+              style={styles.selectionHeader}
+            />
           )}
         </>
       }
@@ -85,3 +91,7 @@ function EmptyPlaceState({ place, onRecordEntry }: Pick<Props, 'place' | 'onReco
     </EmptyState>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  selectionHeader: { marginTop: -spacing.md },
+}));
