@@ -12,6 +12,7 @@ import type { HorseSummary } from '@/models/horse';
 import type { NextAct } from '@/models/planner/plannedAct';
 import type { Place } from '@/models/records';
 import { findMicrochipDuplicates } from '@/selectors/duplicateMicrochips';
+import { useListConflictedHorseIdsQuery } from '@/store/movementsApi';
 import { createThemedStyles } from '@/theme';
 
 import { HorseFilterChips } from './HorseFilterChips';
@@ -24,19 +25,20 @@ const RENDER_WINDOW_PROPS = { initialNumToRender: 8, maxToRenderPerBatch: 8, win
 type Props = {
   readonly horses: readonly HorseSummary[];
   readonly places: readonly Place[];
-  readonly conflictedHorseIds: readonly string[];
   readonly nextActsByHorseId: Readonly<Record<string, NextAct>>;
 };
 
-export function HorseList({ horses, places, conflictedHorseIds, nextActsByHorseId }: Props): ReactElement {
+export function HorseList({ horses, places, nextActsByHorseId }: Props): ReactElement {
   const styles = useStyles();
   const scrollProps = useScrollProps();
   const now = useNow();
   const listRef = useRef<FlatList<HorseSummary>>(null);
   const { searchText, setSearchText, filter, setFilter, filterOptions, searchMatches, listedHorses } =
     useHorseList(horses, places);
+  // The list does not wait for this query, which reads every history after a first sync.
+  const { data: conflictedHorseIds } = useListConflictedHorseIdsQuery();
   const flaggedHorseIds = useMemo(
-    () => new Set([...conflictedHorseIds, ...findMicrochipDuplicates(horses).map(({ id }) => id)]),
+    () => new Set([...(conflictedHorseIds ?? []), ...findMicrochipDuplicates(horses).map(({ id }) => id)]),
     [conflictedHorseIds, horses],
   );
 

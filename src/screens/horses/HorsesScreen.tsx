@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useListHorsesQuery } from '@/store/horsesApi';
-import { useListConflictedHorseIdsQuery } from '@/store/movementsApi';
 import { useListPlacesQuery } from '@/store/placesApi';
 import { useGetNextPlannedActsQuery } from '@/store/plannedActsApi';
 import { combineQueries } from '@/store/queryResult';
@@ -18,7 +17,6 @@ export function HorsesScreen(): ReactElement {
   const query = combineQueries({
     horses: useListHorsesQuery(),
     places: useListPlacesQuery(),
-    conflictedHorseIds: useListConflictedHorseIdsQuery(),
     nextActsByHorseId: useGetNextPlannedActsQuery(),
   });
   const addAction = {
