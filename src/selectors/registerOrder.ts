@@ -1,7 +1,7 @@
 import type { Place } from '@/models/records';
 import type { HorseIdentity } from '@/models/register/rows';
 import { groupBy } from '@/utils/collections';
-import { compareStrings, foldText } from '@/utils/text';
+import { sortByText } from '@/utils/text';
 
 export interface PlaceGroup<Row> {
   readonly place: Place;
@@ -10,10 +10,7 @@ export interface PlaceGroup<Row> {
 
 /** Rows of one horse keep their order. */
 export function sortByHorseName<Row extends HorseIdentity>(rows: readonly Row[]): Row[] {
-  return rows
-    .map((row) => ({ row, foldedName: foldText(row.horseName) }))
-    .sort((left, right) => compareStrings(left.foldedName, right.foldedName))
-    .map(({ row }) => row);
+  return sortByText(rows, (row) => row.horseName);
 }
 
 /** Keeps the date order of `rows` and sorts those that share a date, such as a group's move, by name. */

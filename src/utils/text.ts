@@ -46,6 +46,14 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
+/** Returns a copy of `items` in alphabetical order, whatever the case and accents. Equal items keep their order. */
+export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: foldText(getText(item)) }))
+    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
+    .map(({ item }) => item);
+}
+
 /** `formatCount(2, 'horse')` returns "2 horses". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-const PAGE_SIZE = 50;
+export const ROW_PAGE_SIZE = 50;
 
 interface RowLimit {
   readonly limit: number;
@@ -10,11 +10,11 @@ interface RowLimit {
 
 /** The `LIMIT` of a list that loads further rows as it is scrolled. */
 export function useRowLimit(): RowLimit {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(ROW_PAGE_SIZE);
   return {
     limit,
     raiseLimit: (loadedRows) => {
-      if (loadedRows?.length === limit) setLimit(limit + PAGE_SIZE);
+      if (loadedRows?.length === limit) setLimit(limit + ROW_PAGE_SIZE);
     },
   };
 }

@@ -6,6 +6,7 @@ import type { ButtonAction } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListRow } from '@/components/list/ListRow';
+import { useRowLimit } from '@/hooks/planner/useRowLimit';
 import { buildOpenSections } from '@/selectors/plannerSections';
 import { useListOpenPlannedActsQuery } from '@/store/plannedActsApi';
 import { createThemedStyles } from '@/theme';
@@ -22,7 +23,8 @@ type Props = {
 export function ListView({ header, now, addAction }: Props): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
-  const query = useListOpenPlannedActsQuery({});
+  const { limit, raiseLimit } = useRowLimit();
+  const query = useListOpenPlannedActsQuery({ limit });
 
   return (
     <QueryBoundary query={query} listHeader={header}>
@@ -30,6 +32,7 @@ export function ListView({ header, now, addAction }: Props): ReactElement {
         <PlannedActList
           sections={buildOpenSections(openActs, now)}
           now={now}
+          onEndReached={() => raiseLimit(openActs)}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <EmptyState

@@ -1,4 +1,4 @@
-import { endOfMonth, startOfMonth } from 'date-fns';
+import { endOfDay, endOfMonth, startOfMonth } from 'date-fns';
 import { useMemo, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
@@ -24,7 +24,7 @@ type Props = {
 export function MonthView({ header, now, selectedDay, onSelectDay, onAdd }: Props): ReactElement {
   const start = startOfMonth(parseDateString(selectedDay)).toISOString();
   const end = endOfMonth(start).toISOString();
-  const query = useListCalendarActsQuery({ start, end });
+  const query = useListCalendarActsQuery({ start, end, endOfToday: endOfDay(now).toISOString() });
   const occurrencesByDay = useMemo(() => {
     const { openActs = [], finishedActs = [] } = query.data ?? {};
     return groupOccurrencesByDay([...openActs, ...finishedActs], { start, end }, now);

@@ -16,6 +16,7 @@ import {
   getPlannedAct,
   listCalendarActs,
   listFinishedPlannedActs,
+  listHorseActs,
   listOpenHealthActs,
   listOpenPlannedActs,
   savePlannedAct,
@@ -38,12 +39,12 @@ describe('listOpenPlannedActs', () => {
     expect(acts).toMatchObject([apolloAct, sharedAct]);
   });
 
-  it('filters by horse', async () => {
+  it('stops at the limit', async () => {
     const database = await createTestDatabase(RECORDS);
 
-    const acts = await database.read((reader) => listOpenPlannedActs(reader, { horseId: BIJOU.id }));
+    const acts = await database.read((reader) => listOpenPlannedActs(reader, { limit: 1 }));
 
-    expect(acts).toMatchObject([sharedAct]);
+    expect(acts).toMatchObject([apolloAct]);
   });
 
   it.each([
@@ -57,13 +58,23 @@ describe('listOpenPlannedActs', () => {
 
     expect(acts).toMatchObject([{ id: sharedAct.id, horses: [{ name: 'Bijou' }] }]);
   });
+});
 
-  it('lists no shared act for a deceased horse', async () => {
+describe('listHorseActs', () => {
+  it('lists the acts that include the horse', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    const acts = await database.read((reader) => listHorseActs(reader, { horseId: BIJOU.id, limit: 10 }));
+
+    expect(acts).toMatchObject({ openActs: [sharedAct], finishedActs: [skippedAct] });
+  });
+
+  it('lists only the finished acts of a deceased horse', async () => {
     const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
 
-    const acts = await database.read((reader) => listOpenPlannedActs(reader, { horseId: APOLLO.id }));
+    const acts = await database.read((reader) => listHorseActs(reader, { horseId: APOLLO.id, limit: 10 }));
 
-    expect(acts).toEqual([]);
+    expect(acts).toMatchObject({ openActs: [], finishedActs: [doneAct] });
   });
 });
 
@@ -87,7 +98,7 @@ describe('listOpenHealthActs', () => {
   });
 });
 
-describe('finished acts', () => {
+describe('listFinishedPlannedActs', () => {
   it('lists the latest first, up to the limit', async () => {
     const database = await createTestDatabase(RECORDS);
 
@@ -95,25 +106,27 @@ describe('finished acts', () => {
 
     expect(acts).toMatchObject([skippedAct]);
   });
+});
 
-  it('keeps the history of a deceased horse', async () => {
-    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+describe('listCalendarActs', () => {
+  const query = { start: skippedAct.dueAt, end: apolloAct.dueAt, endOfToday: skippedAct.dueAt };
 
-    const acts = await database.read((reader) =>
-      listFinishedPlannedActs(reader, { horseId: APOLLO.id, limit: 10 }),
-    );
-
-    expect(acts).toMatchObject([doneAct]);
-  });
-
-  it('limits those of the calendar to its range', async () => {
+  it('omits the finished acts before the range and the planned acts after it', async () => {
     const database = await createTestDatabase(RECORDS);
 
-    const { finishedActs } = await database.read((reader) =>
-      listCalendarActs(reader, { start: skippedAct.dueAt, end: sharedAct.dueAt }),
+    const acts = await database.read((reader) => listCalendarActs(reader, query));
+
+    expect(acts).toMatchObject({ openActs: [apolloAct], finishedActs: [skippedAct] });
+  });
+
+  it('includes the overdue acts after a past range', async () => {
+    const database = await createTestDatabase(RECORDS);
+
+    const { openActs } = await database.read((reader) =>
+      listCalendarActs(reader, { ...query, endOfToday: sharedAct.dueAt }),
     );
 
-    expect(finishedActs).toMatchObject([skippedAct]);
+    expect(openActs).toMatchObject([apolloAct, sharedAct]);
   });
 });
 

@@ -8,11 +8,15 @@ import type { CareKind } from '@/models/records';
 import type { SqlValue } from '@/services/sqlite';
 import { groupBy } from '@/utils/collections';
 import type { Timestamp } from '@/utils/dates';
-import { compareStrings, foldText } from '@/utils/text';
+import { sortByText } from '@/utils/text';
 
 import type { SqlReader, Transaction } from '../database';
 import { deleteRecords, saveRecords, selectRecords } from '../records';
 import { recordReminderIfElapsed } from './elapsedReminders';
+
+const NO_LIMIT = -1;
+const HAS_ANY_HORSE =
+  'id IN (SELECT id FROM planned_acts_by_horse WHERE horseId IN (SELECT value FROM json_each(?)))';
 
 /** Selects from `visible_planned_acts AS acts` with `clauses`, and adds each act's horses. */
 export async function selectPlannedActs(
@@ -30,9 +34,7 @@ export async function selectPlannedActs(
     'SELECT * FROM planned_act_horses WHERE plannedActId IN (SELECT value FROM json_each(?))',
     [JSON.stringify(acts.map((act) => act.id))],
   );
-  const sortedRows = rows
-    .map((row) => ({ ...row, foldedName: foldText(row.name) }))
-    .sort((left, right) => compareStrings(left.foldedName, right.foldedName));
+  const sortedRows = sortByText(rows, (row) => row.name);
   const horsesByActId = groupBy(sortedRows, (row) => row.plannedActId);
   return acts.map((act) => ({ ...act, horses: horsesByActId.get(act.id) ?? [] }));
 }
@@ -45,17 +47,12 @@ export async function getPlannedAct(
   return act ?? null;
 }
 
-/** Returns the acts that are still planned, earliest first, for one horse or for all. */
-export async function listOpenPlannedActs(
+/** Returns the earliest `limit` acts that are still planned. */
+export function listOpenPlannedActs(
   reader: SqlReader,
-  { horseId }: { readonly horseId?: string },
+  { limit = NO_LIMIT }: { readonly limit?: number },
 ): Promise<PlannedActWithHorses[]> {
-  const acts = await selectPlannedActs(
-    reader,
-    "WHERE status = 'planned' AND instr(horseIds, ?) ORDER BY dueAt, id",
-    [horseId ?? ''],
-  );
-  return horseId ? filterByHorses(acts, [horseId]) : acts;
+  return selectPlannedActs(reader, "WHERE status = 'planned' ORDER BY dueAt, id LIMIT ?", [limit]);
 }
 
 interface HealthActFilter {
@@ -70,27 +67,24 @@ export async function listOpenHealthActs(
 ): Promise<PlannedActWithHorses[]> {
   const acts = await selectPlannedActs(
     reader,
-    "WHERE status = 'planned' AND category = 'health' AND careKind = ? ORDER BY dueAt, id",
-    [careKind],
+    `WHERE status = 'planned' AND category = 'health' AND careKind = ? AND ${HAS_ANY_HORSE} ORDER BY dueAt, id`,
+    [careKind, JSON.stringify(horseIds)],
   );
   return filterByHorses(acts, horseIds);
 }
 
+/** Unlike `HAS_ANY_HORSE`, ignores the horses that an act hides. */
 function filterByHorses(acts: PlannedActWithHorses[], horseIds: readonly string[]): PlannedActWithHorses[] {
   const ids = new Set(horseIds);
   return acts.filter((act) => act.horses.some((horse) => ids.has(horse.id)));
 }
 
-/** Returns the latest `limit` done and skipped acts, for one horse or for all. */
+/** Returns the latest `limit` done and skipped acts. */
 export function listFinishedPlannedActs(
   reader: SqlReader,
-  { horseId, limit }: { readonly horseId?: string; readonly limit: number },
+  { limit }: { readonly limit: number },
 ): Promise<PlannedActWithHorses[]> {
-  return selectPlannedActs(
-    reader,
-    "WHERE status != 'planned' AND instr(horseIds, ?) ORDER BY dueAt DESC, id LIMIT ?",
-    [horseId ?? '', limit],
-  );
+  return selectPlannedActs(reader, "WHERE status != 'planned' ORDER BY dueAt DESC, id LIMIT ?", [limit]);
 }
 
 /** Both lists come from one read, so an act that changes status is never in both or in neither. */
@@ -102,23 +96,36 @@ interface PlannedActLists {
 /** Returns a horse's planned acts and its latest `limit` finished ones. */
 export async function listHorseActs(
   reader: SqlReader,
-  filter: { readonly horseId: string; readonly limit: number },
+  { horseId, limit }: { readonly horseId: string; readonly limit: number },
 ): Promise<PlannedActLists> {
+  const horseIdsJson = JSON.stringify([horseId]);
+  const openClauses = `WHERE status = 'planned' AND ${HAS_ANY_HORSE} ORDER BY dueAt, id`;
+  const finishedClauses = `WHERE status != 'planned' AND ${HAS_ANY_HORSE} ORDER BY dueAt DESC, id LIMIT ?`;
   return {
-    openActs: await listOpenPlannedActs(reader, filter),
-    finishedActs: await listFinishedPlannedActs(reader, filter),
+    openActs: filterByHorses(await selectPlannedActs(reader, openClauses, [horseIdsJson]), [horseId]),
+    finishedActs: await selectPlannedActs(reader, finishedClauses, [horseIdsJson, limit]),
   };
 }
 
-/** Returns every planned act, and the finished ones that were due from `start` to `end`, inclusive. */
+interface CalendarQuery {
+  readonly start: Timestamp;
+  readonly end: Timestamp;
+  readonly endOfToday: Timestamp;
+}
+
+/**
+ * Returns the finished acts that were due from `start` to `end`, inclusive, and the planned ones
+ * that can occur in that range or be overdue.
+ */
 export async function listCalendarActs(
   reader: SqlReader,
-  { start, end }: { readonly start: Timestamp; readonly end: Timestamp },
+  { start, end, endOfToday }: CalendarQuery,
 ): Promise<PlannedActLists> {
-  const clauses = "WHERE status != 'planned' AND dueAt BETWEEN ? AND ?";
+  const openClauses = "WHERE status = 'planned' AND dueAt <= max(?, ?) ORDER BY dueAt, id";
+  const finishedClauses = "WHERE status != 'planned' AND dueAt BETWEEN ? AND ?";
   return {
-    openActs: await listOpenPlannedActs(reader, {}),
-    finishedActs: await selectPlannedActs(reader, clauses, [start, end]),
+    openActs: await selectPlannedActs(reader, openClauses, [end, endOfToday]),
+    finishedActs: await selectPlannedActs(reader, finishedClauses, [start, end]),
   };
 }
 
@@ -129,16 +136,13 @@ export async function hasPlannedActs(reader: SqlReader): Promise<boolean> {
 
 /** Returns each horse's earliest planned act, by horse id. */
 export async function getNextPlannedActs(reader: SqlReader): Promise<Record<string, NextAct>> {
-  // Grouping by horse here is faster than with json_each and GROUP BY.
-  const rows = await reader.getAll<NextAct & { horseIds: string }>(
-    "SELECT title, dueAt, horseIds FROM planned_acts WHERE deleted = 0 AND status = 'planned' ORDER BY dueAt",
+  // With min(), SQLite takes the other columns from the row that holds the minimum.
+  const rows = await reader.getAll<NextAct & { horseId: string }>(
+    `SELECT horseId, title, min(dueAt) AS dueAt FROM planned_acts_by_horse
+     WHERE status = 'planned' AND horseId NOT IN deceased_horse_ids GROUP BY horseId`,
   );
   const nextActs: Record<string, NextAct> = {};
-  for (const { title, dueAt, horseIds } of rows) {
-    for (const horseId of JSON.parse(horseIds)) nextActs[horseId] ??= { title, dueAt };
-  }
-  const deceasedHorses = await reader.getAll<{ id: string }>('SELECT id FROM deceased_horse_ids');
-  for (const { id } of deceasedHorses) delete nextActs[id];
+  for (const { horseId, title, dueAt } of rows) nextActs[horseId] = { title, dueAt };
   return nextActs;
 }
 

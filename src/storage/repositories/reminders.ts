@@ -6,7 +6,7 @@ import type { Timestamp } from '@/utils/dates';
 import type { SqlReader, Transaction } from '../database';
 import { selectPlannedActs } from './plannedActs';
 
-// The SQL form of getFireAt.
+// The SQL form of getFireAt. It must equal the expression of the index open_acts_by_reminder_time.
 const FIRE_AT = "strftime('%Y-%m-%dT%H:%M:%fZ', dueAt, '-' || remindMinutes || ' minutes')";
 
 function selectOpenActs(
@@ -29,7 +29,13 @@ export function listActsWithElapsedReminder(reader: SqlReader, now: Date): Promi
 
 /** Returns the acts that are still ahead and whose reminder is flagged for immediate delivery. */
 export function listActsWithLateReminder(reader: SqlReader, now: Date): Promise<PlannedActWithHorses[]> {
-  return selectOpenActs(reader, 'elapsed.needsDelivery AND dueAt > ?', [now.toISOString()]);
+  // The subquery makes SQLite start from the few flagged reminders instead of from every act.
+  return selectOpenActs(
+    reader,
+    `id IN (SELECT plannedActId FROM elapsed_reminders WHERE needsDelivery)
+     AND elapsed.needsDelivery AND dueAt > ?`,
+    [now.toISOString()],
+  );
 }
 
 /** Returns the `limit` acts whose reminders fire next, in that order. */
