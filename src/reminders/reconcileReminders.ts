@@ -29,11 +29,13 @@ interface ReminderPlan {
 
 /**
  * Adds elapsed reminders to the notification centre, and makes the system's schedule match the
- * planned acts. Returns the time of the next reminder.
+ * planned acts. Returns the time of the next reminder. With `shouldRescheduleAll`, the notifications
+ * that the system already lists are scheduled again.
  */
 export async function reconcileReminders(
   database: Database,
   notifications: NotificationService,
+  { shouldRescheduleAll = false } = {},
 ): Promise<Timestamp | undefined> {
   const hasPermission = (await notifications.getPermission()) === 'granted';
   // Read before the transaction's time is taken, so a reminder that has just fired counts as elapsed.
@@ -42,7 +44,11 @@ export async function reconcileReminders(
     await recordElapsedReminders(transaction);
     return buildPlan(transaction, scheduled, hasPermission);
   });
-  await applyPlan(notifications, scheduled, plan);
+  const obsolete = listObsoleteReminders(scheduled, plan);
+  const unscheduled = shouldRescheduleAll ? plan.expected : listChangedReminders(scheduled, plan);
+  // One rejected notification must not block the others; the next reconciliation retries it.
+  await Promise.allSettled(obsolete.map(({ id }) => notifications.cancel(id)));
+  await Promise.allSettled(unscheduled.map((reminder) => notifications.schedule(reminder)));
   return plan.nextFireAt;
 }
 
@@ -117,19 +123,21 @@ function addReminderToCentre(
   });
 }
 
-async function applyPlan(
-  notifications: NotificationService,
+function listObsoleteReminders(
   scheduled: readonly LocalNotification[],
   { expected, delayedIds }: ReminderPlan,
-): Promise<void> {
+): LocalNotification[] {
   const retainedIds = new Set([...expected.map(({ id }) => id), ...delayedIds]);
+  return scheduled.filter(({ id }) => !retainedIds.has(id));
+}
+
+function listChangedReminders(
+  scheduled: readonly LocalNotification[],
+  { expected }: ReminderPlan,
+): LocalNotification[] {
   const scheduledById = indexById(scheduled);
-  const obsolete = scheduled.filter(({ id }) => !retainedIds.has(id));
-  const changed = expected.filter(({ id, title, body }) => {
+  return expected.filter(({ id, title, body }) => {
     const current = scheduledById.get(id);
     return current?.title !== title || current.body !== body;
   });
-  // One rejected notification must not block the others; the next reconciliation retries it.
-  await Promise.allSettled(obsolete.map(({ id }) => notifications.cancel(id)));
-  await Promise.allSettled(changed.map((reminder) => notifications.schedule(reminder)));
 }

@@ -6,6 +6,8 @@ import { savePlannedAct } from '@/storage/repositories/plannedActs';
 import { APOLLO, buildActDueAt } from '@/test/plannerRecords';
 import { createTestDevice, relaunchTestDevice, signInTestDevice } from '@/test/testAccount';
 
+import { createReminderEngine } from './reminderEngine';
+
 const act = buildActDueAt('2027-01-09T10:30');
 const FIRE_AT = new Date('2027-01-09T09:30');
 
@@ -52,6 +54,26 @@ describe('reminders of a signed-in account', () => {
     await flushTasks();
 
     expect(await listScheduledTimes()).toEqual([FIRE_AT.toISOString()]);
+  });
+
+  it('are scheduled again at launch although the system still lists them', async () => {
+    const scheduleSpy = vi.spyOn(device.services.notifications, 'schedule');
+    const { database, services } = device;
+    const engine = createReminderEngine({ ...services, database });
+
+    await engine.reconcileNow();
+    await engine.stop();
+
+    expect(scheduleSpy).toHaveBeenCalledExactlyOnceWith(expect.objectContaining({ plannedActId: act.id }));
+  });
+
+  it('are scheduled again on foreground although the system still lists them', async () => {
+    const scheduleSpy = vi.spyOn(device.services.notifications, 'schedule');
+
+    device.services.appState.emitForeground();
+    await flushTasks();
+
+    expect(scheduleSpy).toHaveBeenCalledExactlyOnceWith(expect.objectContaining({ plannedActId: act.id }));
   });
 
   it('are rescheduled when a push message announces an edit', async () => {

@@ -33,11 +33,16 @@ export function createReminderEngine({
 }: ReminderEngineDependencies): ReminderEngine {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  // Android still lists the alarms that a force-stop cancelled, and an alarm stays inexact after the
+  // keeper allows exact ones. Every reminder is therefore scheduled again at launch and on foreground.
+  let shouldRescheduleAll = true;
 
   const reconcileNow = coalesceCalls(async () => {
     clearTimeout(timer);
     if (isStopped) return;
-    const nextFireAt = await reconcileReminders(database, notifications).catch(() => undefined);
+    const options = { shouldRescheduleAll };
+    shouldRescheduleAll = false;
+    const nextFireAt = await reconcileReminders(database, notifications, options).catch(() => undefined);
     // Without permission the system reports nothing, so a timer keeps the notification centre current.
     const delayMs = nextFireAt ? Date.parse(nextFireAt) - Date.now() : Infinity;
     timer = setTimeout(() => void reconcileNow(), Math.min(delayMs, MAX_TIMER_DELAY_MS));
@@ -47,7 +52,10 @@ export function createReminderEngine({
     database.onChange((topics) => {
       if (topics.some((topic) => REMINDER_TOPICS.includes(topic))) void reconcileNow();
     }),
-    appState.onForeground(() => void reconcileNow()),
+    appState.onForeground(() => {
+      shouldRescheduleAll = true;
+      void reconcileNow();
+    }),
     notifications.onReceived(() => void reconcileNow()),
   ];
 

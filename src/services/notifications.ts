@@ -12,7 +12,7 @@ export interface LocalNotification {
 }
 
 export interface NotificationService extends PermissionService {
-  /** Returns the notifications that have not fired yet. */
+  /** Returns the notifications that have not fired yet, on Android even those that a force-stop cancelled. */
   listScheduled(): Promise<LocalNotification[]>;
   /**
    * Replaces any scheduled notification with the same `id`. Fires immediately when `fireAt` is not
