@@ -173,6 +173,15 @@ describe('a reminder whose time has passed at Save', () => {
     expect(notifications.deliveredNotifications).toEqual([]);
   });
 
+  it('fires at once for the next occurrence of a daily act', async () => {
+    const dailyAct = buildActDueAt('2027-01-09T08:00', { repeatUnit: 'days', remindMinutes: 1440 });
+    await saveAct(dailyAct);
+
+    await applyEdit((transaction) => completePlannedAct(transaction, { plannedActId: dailyAct.id }));
+
+    expect(notifications.deliveredNotifications).toMatchObject([{ title: 'Farrier tomorrow at 08:00' }]);
+  });
+
   it('waits for permission', async () => {
     notifications.setPermission('undetermined');
     await saveAct(imminentAct);

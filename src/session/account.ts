@@ -2,7 +2,6 @@ import type { AccountApi } from '@/api/apiClient';
 import { createReminderEngine, type ReminderEngine } from '@/reminders/reminderEngine';
 import type { Services } from '@/services/services';
 import type { Database } from '@/storage/database';
-import { restoreRevokedSuccessors } from '@/storage/repositories/plannedActStatus';
 import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
 import { startAccountPhotos, type AccountPhotos } from './accountPhotos';
@@ -38,9 +37,6 @@ export function startAccount(
   const sync = createSyncEngine({ database, api, network, appState, getNow: () => new Date() });
   const photos = startAccountPhotos(services, { phone, database, api, sync });
   const reminders = createReminderEngine({ database, appState, notifications });
-
-  // A failure is repaired after the next sync.
-  sync.onSynced(() => void database.write(restoreRevokedSuccessors).catch(() => undefined));
 
   // Any push message proves that the server is reachable, so it also ends a retry delay.
   const unsubscribeFromPush = push.onMessage(() => void sync.syncNow());

@@ -7,8 +7,9 @@ import { getColumnTypes, RECORD_TABLES } from './recordTables';
 import { enqueueChanges } from './repositories/pendingChanges';
 import { getSyncState } from './repositories/syncState';
 
-/** The `updatedAt` of a record that the app generated and that nobody has edited. */
-export const GENERATED_UPDATED_AT = new Date(0).toISOString();
+// Dividing by 100 maps this century onto 1970-1971, in order and before any edit.
+const GENERATED_TIME_DIVISOR = 100;
+const EARLIEST_EDITED_AT = '2000-01-01T00:00:00.000Z';
 
 export type RecordDraft<E extends Entity> = Omit<RecordByEntity[E], 'updatedAt'>;
 
@@ -75,20 +76,25 @@ export async function saveRecords<E extends WritableEntity>(
   entity: E,
   drafts: readonly RecordDraft<E>[],
 ): Promise<void> {
-  const { serverOffsetMs } = await getSyncState(transaction);
-  await saveRecordsAt(transaction, entity, drafts, transaction.now.getTime() + serverOffsetMs);
+  await saveRecordsAt(transaction, entity, drafts, await getServerTimeMs(transaction));
 }
 
 /**
- * Like `saveRecords`, for records that several devices may generate under the same id. They get
- * the earliest possible `updatedAt`, so a late duplicate never overwrites an edit.
+ * Like `saveRecords`, for records that several devices may generate under the same id. A generated
+ * copy supersedes earlier generated copies, and never an edit.
  */
-export function saveGeneratedRecords<E extends WritableEntity>(
+export async function saveGeneratedRecords<E extends WritableEntity>(
   transaction: Transaction,
   entity: E,
   drafts: readonly RecordDraft<E>[],
 ): Promise<void> {
-  return saveRecordsAt(transaction, entity, drafts, Date.parse(GENERATED_UPDATED_AT));
+  const generatedAtMs = Math.floor((await getServerTimeMs(transaction)) / GENERATED_TIME_DIVISOR);
+  await saveRecordsAt(transaction, entity, drafts, generatedAtMs);
+}
+
+/** Returns whether the record comes from `saveGeneratedRecords` and has never been edited. */
+export function isGeneratedRecord({ updatedAt }: RecordByEntity[Entity]): boolean {
+  return updatedAt < EARLIEST_EDITED_AT;
 }
 
 export async function deleteRecords(
@@ -102,6 +108,11 @@ export async function deleteRecords(
     entity,
     records.map((record) => ({ ...record, deleted: true })),
   );
+}
+
+async function getServerTimeMs(transaction: Transaction): Promise<number> {
+  const { serverOffsetMs } = await getSyncState(transaction);
+  return transaction.now.getTime() + serverOffsetMs;
 }
 
 async function saveRecordsAt<E extends WritableEntity>(

@@ -1,6 +1,6 @@
 import { WRITABLE_ENTITIES } from '@/models/records';
 import type { Transaction } from '@/storage/database';
-import { GENERATED_UPDATED_AT, listAllRecords } from '@/storage/records';
+import { listAllRecords } from '@/storage/records';
 import { enqueueChanges } from '@/storage/repositories/pendingChanges';
 import { updateSyncState } from '@/storage/repositories/syncState';
 
@@ -14,6 +14,6 @@ export async function prepareFullResync(transaction: Transaction): Promise<void>
   }
   await transaction.run('photo', "UPDATE photos SET uploadState = 'pending'");
   // The app cannot send the referral, so the restored copy must replace it even though it is older.
-  await transaction.run('referral', 'UPDATE referrals SET updatedAt = ?', [GENERATED_UPDATED_AT]);
+  await transaction.run('referral', 'UPDATE referrals SET updatedAt = ?', [new Date(0).toISOString()]);
   await updateSyncState(transaction, { cursor: null });
 }

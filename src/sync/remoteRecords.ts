@@ -1,7 +1,7 @@
 import type { Entity, EntityRecord } from '@/models/records';
 import { describeRecord } from '@/selectors/recordDescription';
 import type { Transaction } from '@/storage/database';
-import { GENERATED_UPDATED_AT, upsertRecords } from '@/storage/records';
+import { isGeneratedRecord, upsertRecords } from '@/storage/records';
 import { addNotification } from '@/storage/repositories/notifications';
 import { findChangesOfRecords, removeChanges } from '@/storage/repositories/pendingChanges';
 import { groupBy } from '@/utils/collections';
@@ -39,7 +39,7 @@ async function removeSupersededChanges(
     const remote = remoteById.get(recordId);
     if (!remote || remote.record.updatedAt < payload.updatedAt) continue;
     supersededChangeIds.push(id);
-    const isUserEdit = origin === 'edit' && payload.updatedAt !== GENERATED_UPDATED_AT;
+    const isUserEdit = origin === 'edit' && !isGeneratedRecord(payload);
     if (isUserEdit && !haveSameContent(payload, remote.record)) await notifyEditReplaced(transaction, remote);
   }
   if (supersededChangeIds.length > 0) await removeChanges(transaction, supersededChangeIds);

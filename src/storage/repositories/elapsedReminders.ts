@@ -2,11 +2,16 @@ import { getElapsedCutoff, getFireAt, type ReminderSource } from '@/models/plann
 
 import type { Transaction } from '../database';
 
+export interface ElapsedReminderOptions {
+  /** Whether the next reconciliation fires the reminder, provided that its act is still ahead. */
+  readonly needsDelivery: boolean;
+}
+
 /** Records the reminder of an act being saved if its time has passed, unless it is already recorded. */
 export async function recordReminderIfElapsed(
   transaction: Transaction,
   act: ReminderSource,
-  { needsDelivery }: { readonly needsDelivery: boolean },
+  { needsDelivery }: ElapsedReminderOptions,
 ): Promise<void> {
   const fireAt = getFireAt(act);
   if (fireAt > getElapsedCutoff(transaction.now)) return;

@@ -10,7 +10,7 @@ import {
   WEEKLY,
 } from '@/test/plannerRecords';
 import { createTestDevice, signInTestDevice } from '@/test/testAccount';
-import { createTestDatabase } from '@/test/testDatabase';
+import { createTestDatabase, insertRecords } from '@/test/testDatabase';
 
 import type { Database } from '../database';
 import { deleteRecords, saveRecords } from '../records';
@@ -140,6 +140,15 @@ describe('reopenPlannedAct', () => {
     expect(await listOpenActs(database)).toMatchObject([{ id: act.id }, { title: 'New shoes' }]);
   });
 
+  it('rejects an act whose horses are all deceased, and keeps it in the history', async () => {
+    await insertRecords(database, buildDeathRecords(APOLLO));
+    await insertRecords(database, buildDeathRecords(BIJOU));
+
+    await expect(reopenAct(database)).rejects.toThrow('An act can’t be planned for a deceased horse.');
+
+    expect(await readAct(database)).toMatchObject({ status: 'done' });
+  });
+
   it('lets a second completion create the next occurrence again', async () => {
     await reopenAct(database);
 
@@ -239,6 +248,27 @@ describe('an act finished on two offline devices', () => {
     await syncInOrder(deviceB, deviceA, deviceB);
 
     expect(await listOpenActs(deviceB.database)).toMatchObject([{ dueAt: NEXT_DUE_AT }]);
+  });
+
+  it('has no successor when the Undo is later than both completions', async () => {
+    await completeLater(deviceB);
+    await vi.advanceTimersByTimeAsync(1000);
+    await reopenAct(deviceA.database);
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(await listOpenActs(deviceB.database)).toMatchObject([{ id: act.id }]);
+  });
+
+  it('reports no replaced edit for a successor that was generated twice', async () => {
+    await renameSuccessor(deviceA.database, 'New shoes');
+    await completeLater(deviceB);
+    await reopenAct(deviceB.database);
+    await completeLater(deviceB);
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(await deviceB.database.read(countUnreadNotifications)).toBe(0);
   });
 
   it('does not restore a successor that the keeper deleted', async () => {

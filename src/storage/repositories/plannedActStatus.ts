@@ -1,10 +1,11 @@
 import { buildRemainder, buildSuccessor, type PlannedActDraft } from '@/models/planner/recurrence';
 import type { PlannedAct } from '@/models/records';
+import { ValidationError } from '@/models/validation';
 
 import type { Transaction } from '../database';
 import { RECORD_TABLES } from '../recordTables';
-import { findRecords, saveGeneratedRecords, saveRecords, selectRecords } from '../records';
-import { recordReminderIfElapsed } from './elapsedReminders';
+import { findRecords, saveGeneratedRecords, saveRecords } from '../records';
+import { recordReminderIfElapsed, type ElapsedReminderOptions } from './elapsedReminders';
 import { getPlannedAct } from './plannedActs';
 
 export interface CompletionInput {
@@ -41,18 +42,22 @@ async function finishPlannedAct(
   const finishedAct = { ...act, horseIds: [...finishedIds], status, doneCareActId: careActId ?? null };
   const remainingIds = act.horseIds.filter((id) => !finishedIds.has(id));
   await saveRecords(transaction, 'plannedAct', [finishedAct]);
-  await createDerivedAct(transaction, buildSuccessor(finishedAct));
-  await createDerivedAct(transaction, buildRemainder(act, remainingIds));
+  await createDerivedAct(transaction, buildSuccessor(finishedAct), { needsDelivery: true });
+  // The remainder has the reminder time of `act`, so an elapsed reminder has already fired.
+  await createDerivedAct(transaction, buildRemainder(act, remainingIds), { needsDelivery: false });
 }
 
 /** An existing copy is kept, because the keeper may have edited or finished it. */
-async function createDerivedAct(transaction: Transaction, draft: PlannedActDraft | null): Promise<void> {
+async function createDerivedAct(
+  transaction: Transaction,
+  draft: PlannedActDraft | null,
+  reminderOptions: ElapsedReminderOptions,
+): Promise<void> {
   if (!draft) return;
   const [existing] = await findRecords(transaction, 'plannedAct', [draft.id]);
   if (existing && !existing.deleted) return;
   await saveGeneratedRecords(transaction, 'plannedAct', [draft]);
-  // The keeper has just dealt with this act, so a reminder that is already due would be a repeat.
-  await recordReminderIfElapsed(transaction, draft, { needsDelivery: false });
+  await recordReminderIfElapsed(transaction, draft, reminderOptions);
 }
 
 /** Makes a done or skipped act planned again, and deletes its next occurrence unless that has changed. */
@@ -60,38 +65,21 @@ export async function reopenPlannedAct(transaction: Transaction, plannedActId: s
   const act = await getPlannedAct(transaction, plannedActId);
   if (!act || act.status === 'planned') return;
   await saveRecords(transaction, 'plannedAct', [{ ...act, status: 'planned', doneCareActId: null }]);
-  await revokeSuccessor(transaction, act);
+  if (!(await getPlannedAct(transaction, plannedActId))) {
+    throw new ValidationError('horseIds', 'An act can’t be planned for a deceased horse.');
+  }
+  await deleteGeneratedSuccessor(transaction, act);
 }
 
-async function revokeSuccessor(transaction: Transaction, predecessor: PlannedAct): Promise<void> {
+async function deleteGeneratedSuccessor(transaction: Transaction, predecessor: PlannedAct): Promise<void> {
   const generated = buildSuccessor(predecessor);
   if (!generated) return;
   const stored = await getPlannedAct(transaction, generated.id);
   if (!stored || serializeFields(stored) !== serializeFields(generated)) return;
+  // Not an edit, so a device that finishes `predecessor` later restores the successor.
   await saveGeneratedRecords(transaction, 'plannedAct', [{ ...stored, deleted: true }]);
-  await transaction.run(
-    null,
-    'INSERT OR REPLACE INTO revoked_successors SELECT id, updatedAt, ? FROM planned_acts WHERE id = ?',
-    [predecessor.id, stored.id],
-  );
 }
 
 function serializeFields(act: PlannedActDraft): string {
   return JSON.stringify(act, Object.keys(RECORD_TABLES.plannedAct.columns));
-}
-
-/**
- * Recreates the successors that this device revoked while another device finished their predecessor.
- * The deletion supersedes that device's generated copy, which would otherwise end the series.
- */
-export async function restoreRevokedSuccessors(transaction: Transaction): Promise<void> {
-  const predecessors = await selectRecords(
-    transaction,
-    'plannedAct',
-    `SELECT predecessor.* FROM revoked_successors AS revoked
-     CROSS JOIN planned_acts AS successor ON successor.id = revoked.id AND successor.updatedAt = revoked.updatedAt
-     CROSS JOIN planned_acts AS predecessor ON predecessor.id = revoked.predecessorId
-     WHERE predecessor.deleted = 0 AND predecessor.status != 'planned'`,
-  );
-  for (const predecessor of predecessors) await createDerivedAct(transaction, buildSuccessor(predecessor));
 }
