@@ -87,16 +87,22 @@ test('a sign-up with a referral code raises the referrer’s count', async ({ pa
   await expect(getText(page, '1 account')).toBeVisible();
 });
 
-test('a deleted account signs up again as an empty one, even on a device that held its records', async ({
+test('a deleted account signs up again as an empty one, even on a device that held a queue', async ({
   page,
   createDevice,
 }) => {
   const { phone } = await signInWithRecords(page, { horse: [buildHorse()] });
   const deviceB = await createDevice();
   await signIn(deviceB, phone);
+  await deviceB.context().setOffline(true);
+  await openTab(deviceB, 'Settings');
+  await getButton(deviceB, /^Test Yard/).click();
+  await getButton(deviceB, 'Save details').click();
+  await expect(getText(deviceB, '1 pending change')).toBeVisible();
 
   await deleteAccount(page, phone);
-  await expect(getText(deviceB, 'Please sign in again')).toBeVisible();
+  await deviceB.context().setOffline(false);
+  await expect(getText(deviceB, 'Your account has been deleted')).toBeVisible();
   await openProfileSetup(deviceB, phone);
   await getButton(deviceB, 'Continue').click();
   await openTab(deviceB, 'Horses');

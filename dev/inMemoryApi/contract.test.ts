@@ -93,6 +93,11 @@ describe.each([
     return { ...response, phone, api: backend.client.authorize(response.token) };
   }
 
+  async function deleteAccount(api: AccountApi, phone: string) {
+    await api.requestCode(phone, 'account_deletion');
+    await api.deleteAccount(await backend.readCode(phone));
+  }
+
   it('returns a record of every entity exactly as it was pushed', async () => {
     const { api, user } = await signIn();
     const { cursor } = await api.pullRecords(null);
@@ -256,11 +261,19 @@ describe.each([
     });
   });
 
+  it('tells a deleted account from an unknown one', async () => {
+    const { api, phone, user } = await signIn();
+
+    await deleteAccount(api, phone);
+
+    expect(await backend.client.isAccountDeleted(user.id)).toBe(true);
+    expect(await backend.client.isAccountDeleted(randomUUID())).toBe(false);
+  });
+
   it('gives a deleted account’s number a new account that holds only an inactive referral', async () => {
     const { api, phone, user } = await signIn();
     await pushHorses(api, [buildHorse()]);
-    await api.requestCode(phone, 'account_deletion');
-    await api.deleteAccount(await backend.readCode(phone));
+    await deleteAccount(api, phone);
 
     const newAccount = await signIn(phone);
 

@@ -34,6 +34,7 @@ export interface InMemoryServer {
 /** Stands in for the whole HTTP API in the app's tests. */
 export function createInMemoryServer(createId: () => string): InMemoryServer {
   const refusedTokens = createEmitter<string>();
+  const deletedUserIds = new Set<string>();
   const server: InMemoryServer = {
     accountsByPhone: new Map(),
     routeErrors: new Map(),
@@ -52,6 +53,10 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
         const serverTime = new Date().toISOString();
         const user = { id: account.userId, phone, createdAt: serverTime };
         return { token, isNew: !existingAccount, user, epoch: server.epoch, serverTime };
+      },
+      isAccountDeleted: async (userId) => {
+        receiveRequest('isAccountDeleted');
+        return deletedUserIds.has(userId);
       },
       authorize: createAccountApi,
       onUnauthorized: refusedTokens.subscribe,
@@ -113,9 +118,10 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
       redeemReferralCode: async () => void authenticateRequest('redeemReferralCode'),
       registerDevice: async () => void authenticateRequest('registerDevice'),
       deleteAccount: async (code) => {
-        const { phone } = authenticateRequest('deleteAccount');
+        const { phone, userId } = authenticateRequest('deleteAccount');
         verifyCode(code);
         server.accountsByPhone.delete(phone);
+        deletedUserIds.add(userId);
       },
       signOut: async () => void authenticateRequest('signOut').tokens.delete(token),
     };

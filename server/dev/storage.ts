@@ -55,10 +55,10 @@ export async function openPersistentStorage(): Promise<Storage> {
   return { databaseUrl: DEV_CONFIG.DATABASE_URL, mediaDirectory: DEV_CONFIG.MEDIA_DIRECTORY };
 }
 
-/** Creates an empty database and media directory. */
-export async function createTemporaryStorage(): Promise<TemporaryStorage> {
+/** Creates an empty media directory, and a database that is empty or a copy of `templateName`. */
+export async function createTemporaryStorage(templateName = 'template1'): Promise<TemporaryStorage> {
   const databaseName = `equistre_temporary_${randomBytes(6).toString('hex')}`;
-  await runAdminQuery(`CREATE DATABASE ${databaseName}`);
+  await runAdminQuery(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'equistre-media-'));
 
   async function removeStorage(): Promise<void> {

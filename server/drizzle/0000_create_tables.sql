@@ -4,6 +4,10 @@ CREATE TABLE "code_attempts" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_users" (
+	"id_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"session_id" text PRIMARY KEY NOT NULL,
 	"push_token" uuid NOT NULL,
@@ -190,7 +194,8 @@ CREATE TABLE "referrals" (
 );
 --> statement-breakpoint
 CREATE TABLE "sync_state" (
-	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"database_fingerprint" text
 );
 --> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -7,7 +7,11 @@ import type {
 } from 'zod-openapi';
 
 import { type ErrorCode, errorResponseSchema, STATUS_BY_ERROR_CODE } from '../src/errors.js';
-import { deleteAccountRequestSchema } from '../src/modules/account/schemas.js';
+import {
+  accountStatusQuerySchema,
+  accountStatusResponseSchema,
+  deleteAccountRequestSchema,
+} from '../src/modules/account/schemas.js';
 import { codeRequestSchema, signInResponseSchema, verifyRequestSchema } from '../src/modules/auth/schemas.js';
 import { mediaParamsSchema, uploadResponseSchema } from '../src/modules/media/schemas.js';
 import { deviceRequestSchema } from '../src/modules/push/schemas.js';
@@ -211,6 +215,19 @@ export const OPENAPI_PATHS: ZodOpenApiPathsObject = {
           'unauthorized',
           'too_many_attempts',
         ),
+      },
+    },
+  },
+  '/account/status': {
+    get: {
+      operationId: 'getAccountStatus',
+      summary: 'Check whether the account of a user id was deleted',
+      description: '`isDeleted` is false for an unknown id, such as one that a restored backup lacks.',
+      security: [],
+      requestParams: { query: accountStatusQuerySchema },
+      responses: {
+        200: describeResponse('The status of the account.', accountStatusResponseSchema),
+        ...describeErrors('invalid_request'),
       },
     },
   },

@@ -6,6 +6,7 @@ import { lockTable } from '../test/databaseFaults.js';
 import { spawnEntry } from '../test/entryProcess.js';
 import { startTestServer } from '../test/testServer.js';
 import { signInUser } from '../test/testUser.js';
+import { syncState } from './db/tables/records.js';
 import { getEpoch } from './modules/sync/epoch.js';
 
 const server = await startTestServer();
@@ -41,7 +42,16 @@ it('answers a request in flight before it exits on SIGTERM', async () => {
   expect(await exitCode).toBe(0);
 });
 
-it('rotates the epoch with DATABASE_URL as the only setting', async () => {
+it('rotates the epoch of a restored database before it listens', async () => {
+  await server.database.update(syncState).set({ databaseFingerprint: 'another database' });
+  const previousEpoch = await getEpoch(server.database);
+
+  await spawnEntry(['src/main.ts'], SETTINGS).waitForOutput(/Server listening/);
+
+  expect(await getEpoch(server.database)).not.toBe(previousEpoch);
+});
+
+it('rotates the epoch on demand with DATABASE_URL as the only setting', async () => {
   const previousEpoch = await getEpoch(server.database);
 
   const { exitCode } = spawnEntry(['src/rotateEpoch.ts'], { DATABASE_URL: SETTINGS.DATABASE_URL });

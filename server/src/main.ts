@@ -4,6 +4,7 @@ import { closeDatabase, migrateDatabase, openDatabase } from './db/database.js';
 import { createLogger } from './logger.js';
 import { createHttpSmsGateway } from './modules/auth/smsGateway.js';
 import { openMediaStore } from './modules/media/mediaStore.js';
+import { rotateEpochIfRestored } from './modules/sync/epoch.js';
 import { startServer, waitForShutdownSignal } from './server.js';
 
 const SMS_TIMEOUT_MS = 10_000;
@@ -14,6 +15,9 @@ try {
   const config = loadConfig(serverConfigSchema, process.env);
   const database = openDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
+  if (await rotateEpochIfRestored(database)) {
+    logger.info('Epoch rotated, because the database is new or restored');
+  }
 
   const app = createApp({
     database,

@@ -40,6 +40,8 @@ export interface AccountApi extends SyncApi, MediaApi {
 export interface ApiClient {
   requestSignInCode(phone: string): Promise<void>;
   signIn(phone: string, code: string): Promise<SignInResponse>;
+  /** False for an account that the server merely lacks, as after a restore. */
+  isAccountDeleted(userId: string): Promise<boolean>;
   authorize(token: string): AccountApi;
   /** Calls `listener` when any route answers 401 to `token`. */
   onUnauthorized(listener: (token: string) => void): Unsubscribe;
@@ -68,6 +70,8 @@ export function createApiClient(baseUrl: string): ApiClient {
       await http.post('/auth/code', { phone });
     },
     signIn: async (phone, code) => (await http.post<SignInResponse>('/auth/verify', { phone, code })).data,
+    isAccountDeleted: async (userId) =>
+      (await http.get<Schemas['AccountStatus']>('/account/status', { params: { userId } })).data.isDeleted,
     authorize: (token) => createAccountApi(createHttpClient(token)),
     onUnauthorized: refusedTokens.subscribe,
   };

@@ -31,10 +31,11 @@ export async function deleteAccountStorage({ databases, files }: Services, phone
 /** Records the user who has just signed in as the owner of their number's database. */
 export async function claimAccountStorage(services: Services, signIn: SignInResponse): Promise<void> {
   const { phone } = signIn.user;
-  const { userId, epoch } = await runAccountTransaction(services, phone, getSyncState);
-  // Within one epoch, a number changes its user id only when its account was deleted.
-  const belongsToDeletedAccount = userId !== signIn.user.id && epoch === signIn.epoch;
-  if (belongsToDeletedAccount) await deleteAccountStorage(services, phone);
+  const { userId: ownerId } = await runAccountTransaction(services, phone, getSyncState);
+  // A number gets a new user id after a deletion, and after a restore from a backup that lacks its account.
+  if (ownerId !== null && ownerId !== signIn.user.id && (await services.api.isAccountDeleted(ownerId))) {
+    await deleteAccountStorage(services, phone);
+  }
   await runAccountTransaction(services, phone, (transaction) => assignOwner(transaction, signIn));
 }
 
@@ -52,16 +53,9 @@ async function assignOwner(
   { user, epoch, isNew, serverTime }: SignInResponse,
 ): Promise<void> {
   const previous = await getSyncState(transaction);
-  // The server was restored from a backup that predates the account, which now has a new user id.
-  if (previous.userId !== null && previous.userId !== user.id) {
-    await transaction.run('profile', 'UPDATE profiles SET id = ?', [user.id]);
-    await transaction.run('notificationPrefs', 'UPDATE notification_prefs SET id = ?', [user.id]);
-    await transaction.run('referral', 'DELETE FROM referrals');
-    await transaction.run('pendingChange', 'DELETE FROM pending_changes WHERE recordId = ?', [
-      previous.userId,
-    ]);
-  }
-  if (previous.epoch !== epoch) await prepareFullResync(transaction);
+  const hasOwnerChanged = previous.userId !== user.id;
+  if (hasOwnerChanged) await reassignUserRecords(transaction, previous.userId, user.id);
+  if (hasOwnerChanged || previous.epoch !== epoch) await prepareFullResync(transaction);
   await updateSyncState(transaction, {
     userId: user.id,
     epoch,
@@ -70,4 +64,16 @@ async function assignOwner(
     // A new account has no records to wait for.
     ...(isNew && { lastSyncedAt: transaction.now.toISOString() }),
   });
+}
+
+/** Gives the records whose id is the user's the new id. The new account has a referral of its own. */
+async function reassignUserRecords(
+  transaction: Transaction,
+  previousUserId: string | null,
+  userId: string,
+): Promise<void> {
+  await transaction.run('profile', 'UPDATE profiles SET id = ?', [userId]);
+  await transaction.run('notificationPrefs', 'UPDATE notification_prefs SET id = ?', [userId]);
+  await transaction.run('referral', 'DELETE FROM referrals');
+  await transaction.run('pendingChange', 'DELETE FROM pending_changes WHERE recordId = ?', [previousUserId]);
 }

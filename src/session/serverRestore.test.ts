@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { ApiError } from '@/api/apiError';
-import type { Account } from '@/session/account';
 import { getProfile, saveProfile } from '@/storage/repositories/profile';
 import { getReferral } from '@/storage/repositories/referral';
 import {
@@ -13,6 +12,7 @@ import {
   saveHorseOnDevice,
   savePortraitOnDevice,
 } from '@/test/accountRecords';
+import { syncUntilIdle } from '@/test/sessionFixtures';
 import { createTestDevice, signInTestDevice, TEST_PHONE } from '@/test/testAccount';
 
 import type { InMemoryServer } from '../../dev/inMemoryApi/server';
@@ -35,11 +35,6 @@ function createBackup(server: InMemoryServer) {
     server.epoch = randomUUID();
     return restoredAccount;
   };
-}
-
-async function syncUntilIdle(account: Account) {
-  await account.sync.syncNow();
-  await vi.advanceTimersByTimeAsync(0);
 }
 
 describe('after a restore from a backup that holds the account', () => {
@@ -108,28 +103,34 @@ describe('after a restore from a backup that holds the account', () => {
 });
 
 describe('after a restore from a backup that predates the account', () => {
-  async function createDeviceWithLostAccount() {
+  async function createDeviceWithLostAccount({ isEpochRotated = true } = {}) {
     const device = await signInTestDevice();
     await savePortraitOnDevice(device);
     device.server.isReachable = false;
     await device.database.write((transaction) => saveProfile(transaction, PROFILE));
     await saveHorseOnDevice(device, { name: 'Bijou' });
     device.server.accountsByPhone.clear();
-    device.server.epoch = randomUUID();
+    if (isEpochRotated) device.server.epoch = randomUUID();
     device.server.isReachable = true;
     await syncUntilIdle(device.account);
     return device;
   }
 
-  it('sends synced records, queued records and photos to the new account', async () => {
-    const device = await createDeviceWithLostAccount();
+  it.each([
+    ['a new', true],
+    ['the same', false],
+  ])(
+    'sends synced records, queued records and photos to the new account in %s epoch',
+    async (_title, isEpochRotated) => {
+      const device = await createDeviceWithLostAccount({ isEpochRotated });
 
-    const { account, serverAccount } = await signInTestDevice(device);
-    await syncUntilIdle(account);
+      const { account, serverAccount } = await signInTestDevice(device);
+      await syncUntilIdle(account);
 
-    expect(listServerHorseNames(serverAccount)).toEqual(['Bijou', 'Éclair']);
-    expect(serverAccount.media.size).toBe(1);
-  });
+      expect(listServerHorseNames(serverAccount)).toEqual(['Bijou', 'Éclair']);
+      expect(serverAccount.media.size).toBe(1);
+    },
+  );
 
   it('moves the profile and the referral to the new user id', async () => {
     const device = await createDeviceWithLostAccount();

@@ -97,13 +97,22 @@ export function createSessionManager(services: Services): SessionManager {
   async function expireSession(token: string): Promise<void> {
     // A late response to an earlier session's request must not end the current one.
     if (state.status !== 'signedIn' || token !== activeToken) return;
-    await closeAccount(state.account, { status: 'signedOut', reason: 'expired', phone: state.account.phone });
+    const { account } = state;
+    // After a failure the data is kept, and the next sign-in repeats the check.
+    const isDeleted = await services.api.isAccountDeleted(account.userId).catch(() => false);
+    if (isDeleted) await removeAccount(account, 'accountDeleted');
+    else await closeAccount(account, { status: 'signedOut', reason: 'expired', phone: account.phone });
   }
 
   async function closeAccount(account: Account, nextState: SignedOutState): Promise<void> {
     setState(nextState);
     await account.close();
     await saveSession(services, { userId: account.userId, phone: account.phone, token: null });
+  }
+
+  async function removeAccount(account: Account, reason: 'noSession' | 'accountDeleted'): Promise<void> {
+    await closeAccount(account, { status: 'signedOut', reason });
+    await deleteLocalData(account.phone);
   }
 
   async function deleteLocalData(phone: string): Promise<void> {
@@ -115,15 +124,13 @@ export function createSessionManager(services: Services): SessionManager {
     const account = getAccount();
     // Signing out works offline too; the token is then deleted from this device without being revoked.
     account.api.signOut().catch(() => undefined);
-    await closeAccount(account, { status: 'signedOut', reason: 'noSession' });
-    await deleteLocalData(account.phone);
+    await removeAccount(account, 'noSession');
   }
 
   async function deleteAccount(code: string): Promise<void> {
     const account = getAccount();
     await account.api.deleteAccount(code);
-    await closeAccount(account, { status: 'signedOut', reason: 'accountDeleted' });
-    await deleteLocalData(account.phone);
+    await removeAccount(account, 'accountDeleted');
   }
 
   async function discardExpiredSession(): Promise<void> {

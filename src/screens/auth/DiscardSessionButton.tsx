@@ -5,7 +5,7 @@ import { useDialog } from '@/components/feedback/DialogProvider';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSessionManager } from '@/hooks/useSession';
 
-/** For a keeper who will not sign in again, for example after deleting the account on another device. */
+/** For a user whose session has expired and who will not sign in on this device again. */
 export function DiscardSessionButton(): ReactElement {
   const { discardExpiredSession } = useSessionManager();
   const { confirmAction } = useDialog();

@@ -51,7 +51,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         ))}
       </ListGroup>
       <Text tone="neutral" style={styles.note}>
-        They are erased from our server and from this phone, and your other phones are signed out.{' '}
+        They are erased from our server, from this phone, and from your other phones when they next connect.{' '}
         <Text variant="bodyStrong">This can’t be undone.</Text>
       </Text>
       <Text tone="neutral" style={styles.note}>

@@ -13,6 +13,9 @@ export const users = pgTable('users', {
     .default(sql`now()`),
 });
 
+/** Lets a device tell a deleted account from one that a restored backup lacks. */
+export const deletedUsers = pgTable('deleted_users', { idHash: text('id_hash').primaryKey() });
+
 /** The cascade makes account deletion one statement. */
 export const ownerColumns = {
   userId: uuid('user_id')

@@ -171,4 +171,6 @@ export const referrals = pgTable(
 /** Holds one row, which a migration inserts. */
 export const syncState = pgTable('sync_state', {
   epoch: uuid('epoch').primaryKey().defaultRandom(),
+  /** Identifies the database on which the server last started. */
+  databaseFingerprint: text('database_fingerprint'),
 });

@@ -90,6 +90,26 @@ it('rejects the queue of another device, also after the number signs up again', 
   expect(describeError(response)).toBe('401 unauthorized');
 });
 
+it('reports the account as deleted', async () => {
+  const user = await signInUser(server);
+  await deleteAccount(user);
+
+  const response = await server.api.get('/account/status').query({ userId: user.id });
+
+  expect(response.body).toEqual({ isDeleted: true });
+});
+
+it.each([
+  ['an existing', async () => (await signInUser(server)).id],
+  ['an unknown', () => randomUUID()],
+])('does not report %s account as deleted', async (_label, getUserId) => {
+  const userId = await getUserId();
+
+  const response = await server.api.get('/account/status').query({ userId });
+
+  expect(response.body).toEqual({ isDeleted: false });
+});
+
 it('stores nothing from an upload that was in progress', async () => {
   const user = await signInUser(server);
   const { completeRequest } = await sendPartialRequest(user, {
