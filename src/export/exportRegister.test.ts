@@ -22,6 +22,7 @@ const exit = buildExitAt(horse, barn, '2026-11-02T00:30', {
   counterpart: 'Oakfield Stud',
   note: '=Rug',
 });
+const repeatedEntry = buildEntryAt(horse, barn, '2019-05-01T10:00');
 const careAct = buildCareAct({
   horseId: horse.id,
   date: '2026-06-15',
@@ -59,7 +60,12 @@ async function runExport(
   await database.write((transaction) =>
     saveProfile(transaction, { displayName: 'Condroz Yard', keeperNumber: '0012345', country: 'BE' }),
   );
-  const { fileName } = await exportRegister({ database, documents }, { ...NO_FILTER, ...filter }, format);
+  const countries = [{ code: 'BE', name: 'Belgium' }] as const;
+  const { fileName } = await exportRegister(
+    { database, documents, countries },
+    { ...NO_FILTER, ...filter },
+    format,
+  );
   const pdfText = documents.createdPdfs[0]?.html.replace(/(<[^>]+>|\s)+/g, ' ');
   return { fileName, text: pdfText ?? documents.createdCsvs[0]?.text };
 }
@@ -94,6 +100,7 @@ describe('file name', () => {
 describe('CSV', () => {
   it.each([
     ['the keeper number', 'Keeper number,"=""0012345"""'],
+    ['the keeper’s country', 'Country,Belgium'],
     ['the export date', 'Export date,2027-01-09,09:41'],
     ['a horse present at the start', `${CSV_PLACE},2018-03-14,10:00,${CSV_HORSE},,`],
     [
@@ -115,11 +122,17 @@ describe('CSV', () => {
 
     expect(text).toContain("'=Rug,Yes");
   });
+
+  it('marks a horse present at the start whose history conflicts', async () => {
+    const { text } = await runExport('csv', YEAR_2026, { movement: [entry, repeatedEntry] });
+
+    expect(text).toContain(`2019-05-01,10:00,${CSV_HORSE},Yes`);
+  });
 });
 
 describe('PDF', () => {
   it.each([
-    ['the keeper', 'Keeper Condroz Yard Keeper number 0012345'],
+    ['the keeper', 'Keeper Condroz Yard · Belgium Keeper number 0012345'],
     ['the period and the export date', 'Period 1 Jan 2026 – 31 Dec 2026 Export date 9 Jan 2027, 09:41'],
     ['the place', 'Main Barn Place identifier 0204117 · 12 Rue des Tilleuls'],
     [
@@ -156,5 +169,20 @@ describe('PDF', () => {
     const { text } = await runExport('pdf', {}, { movement: [exit] });
 
     expect(text).toContain(`${HTML_HORSE_NAME} Needs review`);
+  });
+
+  it('marks a horse present at the start whose history conflicts', async () => {
+    const { text } = await runExport('pdf', YEAR_2026, { movement: [entry, repeatedEntry] });
+
+    expect(text).toContain(`1 May 2019, 10:00 ${HTML_HORSE_NAME} Needs review`);
+  });
+
+  it('prints the last movement on the page of the signature', async () => {
+    const horses = Array.from({ length: 18 }, (_, index) => buildHorse({ name: `Horse ${index + 10}` }));
+    const movement = horses.map((herdHorse) => buildEntryAt(herdHorse, barn, '2026-03-01T10:00'));
+
+    const { text } = await runExport('pdf', {}, { horse: horses, movement });
+
+    expect(text).toMatch(/Horse 26 .*Page 1 of 2 .*Horse 27 .*Keeper’s signature/);
   });
 });

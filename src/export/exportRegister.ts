@@ -1,5 +1,6 @@
 import type { RegisterFilter } from '@/models/register/filter';
 import { ALL_PLACES_LABEL } from '@/models/register/text';
+import type { Country } from '@/selectors/countries';
 import type { DocumentFile, DocumentService } from '@/services/documents';
 import type { Database } from '@/storage/database';
 import { toDateString } from '@/utils/dates';
@@ -16,6 +17,8 @@ export type ExportFormat = 'pdf' | 'csv';
 interface ExportDependencies {
   readonly database: Database;
   readonly documents: DocumentService;
+  /** Gives the name of the profile's country, because Hermes has no `Intl.DisplayNames`. */
+  readonly countries: readonly Country[];
 }
 
 /** Keeps only the characters that every file system and mail client accepts. */
@@ -41,12 +44,14 @@ function getFileName(
 
 /** Writes the register and the care log to a temporary file, from local data alone. */
 export async function exportRegister(
-  { database, documents }: ExportDependencies,
+  { database, documents, countries }: ExportDependencies,
   filter: RegisterFilter,
   format: ExportFormat,
 ): Promise<DocumentFile> {
   // A write, because the conflict check stores its results.
-  const register = await database.write((transaction) => loadRegisterDocument(transaction, filter));
+  const register = await database.write((transaction) =>
+    loadRegisterDocument(transaction, filter, countries),
+  );
   const fileName = getFileName(register, format);
   return format === 'pdf'
     ? documents.createPdf({ html: renderRegisterHtml(register), fileName, orientation: 'landscape' })

@@ -30,6 +30,7 @@ function buildSummaryRows(register: RegisterDocument): CsvRow[] {
     [DOCUMENT_TITLE],
     ['Keeper', register.keeperName],
     ['Keeper number', { identifier: register.keeperNumber }],
+    ['Country', register.keeperCountry],
     ['Export date', ...getDateAndTimeFields(register.exportedAt)],
     ['Period', formatDateRange(register.period)],
     ['Places', register.selectedPlaceName ?? ALL_PLACES_LABEL],
@@ -40,16 +41,17 @@ function buildTableRows(title: string, headers: CsvRow, rows: readonly CsvRow[])
   return [[], [title], headers, ...rows];
 }
 
-function buildOpeningStayRows({ period, placeRegisters }: RegisterDocument): CsvRow[] {
+function buildOpeningStayRows({ period, placeRegisters, conflictedHorseIds }: RegisterDocument): CsvRow[] {
   if (!period.startDate) return [];
   return buildTableRows(
     'Present at the start of the period',
-    [...PLACE_HEADERS, 'Entry date', 'Entry time', ...HORSE_HEADERS],
+    [...PLACE_HEADERS, 'Entry date', 'Entry time', ...HORSE_HEADERS, 'Needs review'],
     placeRegisters.flatMap(({ place, openingStays }) =>
       openingStays.map((stay) => [
         ...getPlaceFields(place),
         ...getDateAndTimeFields(stay.enteredAt),
         ...getHorseFields(stay),
+        conflictedHorseIds.has(stay.horseId) ? 'Yes' : null,
       ]),
     ),
   );

@@ -20,7 +20,7 @@ async function loadDocument(records: RecordSet, filter: Partial<RegisterFilter> 
     { place: [barn, meadow], horse: [bijou, eclair, galopin], ...records },
     () => new Date('2027-01-09T23:30'),
   );
-  return database.write((transaction) => loadRegisterDocument(transaction, { ...NO_FILTER, ...filter }));
+  return database.write((transaction) => loadRegisterDocument(transaction, { ...NO_FILTER, ...filter }, []));
 }
 
 describe('places', () => {

@@ -1,6 +1,7 @@
 import type { Place } from '@/models/records';
 import { type DateRange, type RegisterFilter, resolveScope } from '@/models/register/filter';
 import type { RegisterCareAct, RegisterMovement, RegisterStay } from '@/models/register/rows';
+import type { Country } from '@/selectors/countries';
 import { sortTiesByHorseName } from '@/selectors/registerOrder';
 import type { Transaction } from '@/storage/database';
 import { listConflictedHorseIds } from '@/storage/repositories/movementConflicts';
@@ -23,6 +24,7 @@ export interface PlaceRegister {
 export interface RegisterDocument {
   readonly keeperName: string | null;
   readonly keeperNumber: string | null;
+  readonly keeperCountry: string | null;
   readonly exportedAt: Date;
   readonly period: DateRange;
   /** Null when the export covers every place. */
@@ -40,6 +42,7 @@ function listHorseIds(placeRegisters: readonly PlaceRegister[]): string[] {
 export async function loadRegisterDocument(
   transaction: Transaction,
   filter: RegisterFilter,
+  countries: readonly Country[],
 ): Promise<RegisterDocument> {
   const { placeId, ...period } = filter;
   const scope = resolveScope(filter, transaction.now);
@@ -61,6 +64,7 @@ export async function loadRegisterDocument(
   return {
     keeperName: profile?.displayName ?? null,
     keeperNumber: profile?.keeperNumber ?? null,
+    keeperCountry: countries.find(({ code }) => code === profile?.country)?.name ?? null,
     exportedAt: transaction.now,
     period,
     selectedPlaceName: places.find((place) => place.id === placeId)?.name ?? null,

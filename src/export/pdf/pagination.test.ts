@@ -57,3 +57,30 @@ describe('paginateSections', () => {
     expect(pages.map((page) => page.height)).toEqual([60, 30]);
   });
 });
+
+describe('keepWithPrevious', () => {
+  const signature = { marginTop: 0, lead: buildBlock('signature', 20), keepWithPrevious: true };
+
+  it('moves nothing when the section fits', () => {
+    expect(getPageTexts([buildTableSection([30, 30]), signature])).toHaveLength(1);
+  });
+
+  it('moves the last row to the page of the section', () => {
+    expect(getPageTexts([buildTableSection([30, 31]), signature])).toEqual([
+      '[lead][head][row 0]',
+      '[continued][head][row 1][signature]',
+    ]);
+  });
+
+  it('moves a table of one row with its lead', () => {
+    const pageTexts = getPageTexts([buildTableSection([30]), buildTableSection([20]), signature]);
+
+    expect(pageTexts).toEqual(['[lead][head][row 0]', '[lead][head][row 0][signature]']);
+  });
+
+  it('reserves the height of consecutive sections', () => {
+    const pageTexts = getPageTexts([buildTableSection([30, 30]), signature, signature]);
+
+    expect(pageTexts.at(-1)).toBe('[continued][head][row 1][signature][signature]');
+  });
+});

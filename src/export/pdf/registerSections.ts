@@ -7,7 +7,7 @@ import { formatCount, joinDetails } from '@/utils/text';
 import { type Block, createSpacer, HORIZONTAL_RULE, layoutColumns, layoutText, stackBlocks } from './blocks';
 import type { Section } from './pagination';
 import { DOCUMENT_TITLE, type PlaceRegister, type RegisterDocument } from '../registerDocument';
-import { CARE_LOG_TABLE, defineMovementTable, OPENING_STAY_TABLE } from './registerTables';
+import { CARE_LOG_TABLE, defineMovementTable, defineOpeningStayTable } from './registerTables';
 import { layoutTable, type Table } from './table';
 
 const GAPS = { small: 4, medium: 10, large: 22, signature: 48 };
@@ -21,7 +21,7 @@ interface CaptionedTable {
 
 function layoutSummary(register: RegisterDocument): Section {
   const values = {
-    Keeper: register.keeperName,
+    Keeper: joinDetails([register.keeperName, register.keeperCountry]),
     'Keeper number': register.keeperNumber,
     Places: register.selectedPlaceName ?? ALL_PLACES_LABEL,
     Period: formatDateRange(register.period),
@@ -30,7 +30,7 @@ function layoutSummary(register: RegisterDocument): Section {
   const columns = Object.entries(values).map(([label, value]) =>
     stackBlocks([
       layoutText(label, 'label'),
-      layoutText(value ?? 'Not recorded', 'value', SUMMARY_COLUMN_WIDTH),
+      layoutText(value || 'Not recorded', 'value', SUMMARY_COLUMN_WIDTH),
     ]),
   );
   const lead = stackBlocks([
@@ -85,7 +85,7 @@ function layoutPlace(
   if (period.startDate) {
     tables.push({
       caption: `${formatTotal(openingStays.length, 'horse')} present at the start of ${formatDate(period.startDate)}`,
-      table: layoutTable(OPENING_STAY_TABLE, openingStays),
+      table: layoutTable(defineOpeningStayTable(conflictedHorseIds), openingStays),
     });
   }
   tables.push({
@@ -99,15 +99,17 @@ function layoutCareLog({ careActs, selectedPlaceName }: RegisterDocument): Secti
   const horses = selectedPlaceName
     ? `the horses present at ${selectedPlaceName} during the period`
     : 'all horses';
-  return layoutChapter('Care log', `Vaccinations, dewormings and other veterinary care of ${horses}`, [
-    { caption: formatTotal(careActs.length, 'care record'), table: layoutTable(CARE_LOG_TABLE, careActs) },
-  ]);
+  const sections = layoutChapter(
+    'Care log',
+    `Vaccinations, dewormings and other veterinary care of ${horses}`,
+    [{ caption: formatTotal(careActs.length, 'care record'), table: layoutTable(CARE_LOG_TABLE, careActs) }],
+  );
+  return sections.map((section) => ({ ...section, keepWithPrevious: careActs.length === 0 }));
 }
 
-/** States what is signed, because the section may be alone on the last page. */
 function layoutSignature({ placeRegisters, careActs }: RegisterDocument): Section {
   const movementCount = placeRegisters.reduce((count, { movements }) => count + movements.length, 0);
-  const totals = `${formatCount(movementCount, 'movement')} and ${formatCount(careActs.length, 'care record')}`;
+  const totals = `${formatTotal(movementCount, 'movement')} and ${formatTotal(careActs.length, 'care record')}`;
   const columns = ['Place and date', 'Keeper’s signature'].map((label) =>
     stackBlocks([
       createSpacer(GAPS.signature),
@@ -118,10 +120,10 @@ function layoutSignature({ placeRegisters, careActs }: RegisterDocument): Sectio
   );
   const lead = stackBlocks([
     layoutText('Signature', 'heading'),
-    layoutText(`This document ends here. It lists ${totals}.`, 'muted'),
+    layoutText(`This document ends here. It lists ${totals.toLowerCase()}.`, 'muted'),
     layoutColumns(columns, SIGNATURE_COLUMN_WIDTH),
   ]);
-  return { marginTop: GAPS.large, lead };
+  return { marginTop: GAPS.large, lead, keepWithPrevious: true };
 }
 
 export function layoutRegisterSections(register: RegisterDocument): Section[] {

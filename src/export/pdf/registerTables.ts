@@ -4,7 +4,7 @@ import { formatDate, formatDateTime } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/text';
 
 import type { TextStyleName } from './stylesheet';
-import type { Field, TableDefinition } from './table';
+import type { Column, Field, TableDefinition } from './table';
 
 function defineField<Row>(
   label: string,
@@ -25,28 +25,36 @@ const MOVEMENT_TYPE_FIELD: Field<RegisterMovement> = {
   getStyle: ({ type }) => type,
 };
 
-export const OPENING_STAY_TABLE: TableDefinition<RegisterStay> = {
-  columns: [
-    { width: 150, fields: [defineField('Entered', (stay) => formatDateTime(stay.enteredAt))] },
-    { width: 210, fields: [HORSE_NAME_FIELD] },
-    { width: 140, fields: [ID_NUMBER_FIELD] },
-    { width: 124, fields: [MICROCHIP_FIELD] },
-    { width: 418, fields: [OWNER_FIELD] },
-  ],
-};
-
-export function defineMovementTable(
-  conflictedHorseIds: ReadonlySet<string>,
-): TableDefinition<RegisterMovement> {
+function defineHorseColumn(conflictedHorseIds: ReadonlySet<string>): Column<HorseIdentity> {
   const reviewField = defineField<HorseIdentity>(
     'Status',
     ({ horseId }) => (conflictedHorseIds.has(horseId) ? 'Needs review' : null),
     'warning',
   );
+  return { width: 210, fields: [HORSE_NAME_FIELD, reviewField] };
+}
+
+export function defineOpeningStayTable(
+  conflictedHorseIds: ReadonlySet<string>,
+): TableDefinition<RegisterStay> {
+  return {
+    columns: [
+      { width: 150, fields: [defineField('Entered', (stay) => formatDateTime(stay.enteredAt))] },
+      defineHorseColumn(conflictedHorseIds),
+      { width: 140, fields: [ID_NUMBER_FIELD] },
+      { width: 124, fields: [MICROCHIP_FIELD] },
+      { width: 418, fields: [OWNER_FIELD] },
+    ],
+  };
+}
+
+export function defineMovementTable(
+  conflictedHorseIds: ReadonlySet<string>,
+): TableDefinition<RegisterMovement> {
   return {
     columns: [
       { width: 150, fields: [defineField('Date', ({ at }) => formatDateTime(at))] },
-      { width: 210, fields: [HORSE_NAME_FIELD, reviewField] },
+      defineHorseColumn(conflictedHorseIds),
       { width: 140, fields: [ID_NUMBER_FIELD] },
       { width: 124, fields: [MICROCHIP_FIELD] },
       { width: 78, fields: [MOVEMENT_TYPE_FIELD] },

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { CARE_LOG_TABLE, defineMovementTable, OPENING_STAY_TABLE } from './registerTables';
+import { CARE_LOG_TABLE, defineMovementTable, defineOpeningStayTable } from './registerTables';
 import { CONTENT_WIDTH } from './stylesheet';
 import { layoutTable, type TableDefinition } from './table';
 
@@ -36,7 +36,7 @@ describe('layoutTable', () => {
 
 describe('table definitions', () => {
   it.each([
-    ['opening stay', OPENING_STAY_TABLE],
+    ['opening stay', defineOpeningStayTable(new Set())],
     ['movement', defineMovementTable(new Set())],
     ['care log', CARE_LOG_TABLE],
   ])('fills the page width with the %s columns', (_name, { columns }) => {

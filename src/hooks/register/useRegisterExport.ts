@@ -5,6 +5,7 @@ import { type ExportFormat, exportRegister } from '@/export/exportRegister';
 import type { RegisterFilter } from '@/models/register/filter';
 import { DiskFullError, PrintTimeoutError } from '@/services/errors';
 
+import { useCountries } from '../account/useCountries';
 import { getSaveErrorMessage } from '../saveErrorMessage';
 import { useServices } from '../useServices';
 import { useAccount } from '../useSession';
@@ -18,6 +19,7 @@ interface RegisterExport {
 export function useRegisterExport(filter: RegisterFilter): RegisterExport {
   const { database } = useAccount();
   const { documents, sharing, haptics } = useServices();
+  const countries = useCountries();
   const { confirmAction } = useDialog();
   const [isExporting, setIsExporting] = useState(false);
   // A second tap can arrive before the state is rendered, and Android rejects concurrent shares.
@@ -28,7 +30,7 @@ export function useRegisterExport(filter: RegisterFilter): RegisterExport {
     isRunningRef.current = true;
     setIsExporting(true);
     try {
-      await sharing.shareFile(await exportRegister({ database, documents }, filter, format));
+      await sharing.shareFile(await exportRegister({ database, documents, countries }, filter, format));
     } finally {
       isRunningRef.current = false;
       setIsExporting(false);
