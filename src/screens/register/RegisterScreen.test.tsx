@@ -5,7 +5,7 @@ import { DiskFullError, PrintTimeoutError } from '@/services/errors';
 import { deleteRecords } from '@/storage/records';
 import { saveProfile } from '@/storage/repositories/profile';
 import { REGISTER_PAGE_SIZE } from '@/storage/repositories/registerMovements';
-import { buildHorse, buildPlace } from '@/test/builders';
+import { buildCareAct, buildHorse, buildPlace } from '@/test/builders';
 import { buildEntryAt, buildExitAt, buildTransferAt } from '@/test/registerBuilders';
 import { flushUpdates, openTab, pickDateTime, pressButton, renderApp } from '@/test/renderApp';
 import { insertRecords, type RecordSet } from '@/test/testDatabase';
@@ -57,11 +57,10 @@ describe('movements view', () => {
     expect(screen.getByText('BE-204 117 · 2 movements')).toBeOnTheScreen();
   });
 
-  it('explains an empty register and offers no export', async () => {
+  it('explains an empty register', async () => {
     await openRegister({ place: [], movement: [] });
 
     expect(screen.getByText('No movements yet')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
   });
 
   it('filters by a preset period', async () => {
@@ -202,6 +201,23 @@ describe('export', () => {
     expect(services.sharing.sharedFiles).toMatchObject([
       { fileName: 'equine-register_river-meadow_to_2027-01-09.pdf' },
     ]);
+  });
+
+  it('shares the care log of a keeper who has no place yet', async () => {
+    const careAct = [buildCareAct({ horseId: horse.id })];
+    const { services } = await openRegister({ place: [], movement: [], careAct });
+
+    await exportAs(/CSV/);
+
+    expect(services.documents.createdCsvs[0]?.text).toContain('ProteqFlu-Te');
+  });
+
+  it('names the country of the profile', async () => {
+    const { services } = await openRegister();
+
+    await exportAs(/CSV/);
+
+    expect(services.documents.createdCsvs[0]?.text).toContain('Country,France');
   });
 
   it('covers the chosen day in the presence view', async () => {

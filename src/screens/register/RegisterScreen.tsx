@@ -26,7 +26,7 @@ export function RegisterScreen(): ReactElement {
   const listKey = JSON.stringify(scope);
 
   return (
-    <TabScreen title="Register" action={places.length > 0 && <ExportButton filter={filter} place={place} />}>
+    <TabScreen title="Register" action={<ExportButton filter={filter} place={place} />}>
       <Column gap="sm" style={styles.controls}>
         <SegmentedControl
           label="Register view"
@@ -66,5 +66,5 @@ export function RegisterScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  controls: { paddingHorizontal: spacing.screen },
+  controls: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
 }));
