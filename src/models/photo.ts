@@ -3,7 +3,7 @@ export type UploadState = 'pending' | 'uploading' | 'done' | 'failed';
 /** A photo whose file is not on this device is `notDownloaded`, or `notOnServer` after a 404. */
 export type PhotoState = UploadState | 'notDownloaded' | 'notOnServer';
 
-/** What is needed to reopen a form after Android has destroyed the app behind the photo picker. */
+/** What is needed to reopen a form after the system has terminated the app behind one of its own screens. */
 export interface FormSnapshot {
   readonly route: { readonly name: string; readonly params?: object };
   readonly values: object;

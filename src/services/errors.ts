@@ -9,8 +9,8 @@ export class DiskFullError extends Error {
 export class UnreadableImageError extends Error {
   override readonly name = 'UnreadableImageError';
 
-  constructor(uri: string, options?: ErrorOptions) {
-    super(`Cannot decode the image at ${uri}`, options);
+  constructor(source: string, options?: ErrorOptions) {
+    super(`Cannot decode the image from ${source}`, options);
   }
 }
 

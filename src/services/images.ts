@@ -1,6 +1,16 @@
+/** The part of a mounted `CameraView` that takes photos. */
+export interface PhotoCamera {
+  takePictureAsync(): Promise<{ readonly uri: string }>;
+}
+
 /** Every URI here names a temporary file that the system may purge. */
 export interface ImageService {
-  /** Returns at most `limit` URIs, or none when cancelled. `limit` must be at least 1. */
+  /** Returns the photo's URI. May reject with `DiskFullError`. */
+  capturePhoto(camera: PhotoCamera): Promise<string>;
+  /**
+   * Returns at most `limit` URIs in the order of selection, or none when cancelled. `limit` must be
+   * at least 1. Rejects with `UnreadableImageError` or `DiskFullError`.
+   */
   pickFromLibrary(limit: number): Promise<string[]>;
   /** Returns, once, the selection that was lost when Android destroyed the app behind the picker. */
   recoverPendingSelection(): Promise<string[]>;

@@ -1,14 +1,14 @@
 import type { MediaApi } from '@/api/apiClient';
 import type { Services } from '@/services/services';
 import type { Database } from '@/storage/database';
-import { createLibraryPicker, type LibraryPicker } from '@/storage/libraryPicker';
+import { createFormRecovery, type FormRecovery } from '@/storage/formRecovery';
 import { createPhotoStore, type PhotoStore } from '@/storage/photoStore';
 import { createPhotoTransfer, type PhotoTransfer } from '@/sync/photoTransfer';
 import type { SyncEngine } from '@/sync/syncEngine';
 
 import { getStorageName } from './accountStorage';
 
-export type AccountPhotos = PhotoStore & LibraryPicker & PhotoTransfer;
+export type AccountPhotos = PhotoStore & FormRecovery & PhotoTransfer;
 
 interface AccountPhotosOptions {
   readonly phone: string;
@@ -25,5 +25,5 @@ export function startAccountPhotos(
   const photoStore = createPhotoStore({ database, directory, createId, files, images });
   const transfer = createPhotoTransfer({ api, database, network, photoStore, sync });
   void transfer.requestTransfer();
-  return { ...photoStore, ...createLibraryPicker(database, images, photoStore), ...transfer };
+  return { ...photoStore, ...createFormRecovery(database, images, photoStore), ...transfer };
 }

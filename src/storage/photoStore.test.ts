@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { DiskFullError, UnreadableImageError } from '@/services/errors';
 import { buildHorse } from '@/test/builders';
-import { buildJpegBytes } from '@/test/fakes/images';
-import { getSignedInAccount, signInTestDevice } from '@/test/testAccount';
+import { signInTestDevice } from '@/test/testAccount';
 import {
   getPageStates,
   importDraftPhoto,
@@ -157,44 +156,5 @@ describe('clean-up at launch', () => {
     await relaunchAndTransferPhotos(device);
 
     expect(listPhotoFileKeys(device)).toEqual(pageKeys);
-  });
-});
-
-describe('a form behind the photo picker', () => {
-  async function openLibraryFromForm() {
-    const device = await signInTestDevice();
-    const form = {
-      route: { name: 'CareForm' },
-      values: { batch: 'L1' },
-      photoKeys: [await importDraftPhoto(device)],
-    };
-    device.services.images.setNextSelection([buildJpegBytes()]);
-    await device.account.photos.openLibrary(form, 1);
-    return { device, form };
-  }
-
-  it('keeps its drafts when it unmounts', async () => {
-    const { device, form } = await openLibraryFromForm();
-
-    await device.account.photos.discardDrafts(form.photoKeys);
-
-    expect(listPhotoFileKeys(device)).toEqual(form.photoKeys);
-  });
-
-  it('is recovered with its selection after the activity was destroyed', async () => {
-    const { device, form } = await openLibraryFromForm();
-
-    const interruptedForm = await device.account.photos.takeInterruptedForm();
-
-    expect(interruptedForm).toEqual({ ...form, selectedUris: [expect.any(String)] });
-  });
-
-  it('is not recovered once it has taken its selection', async () => {
-    const { device } = await openLibraryFromForm();
-    await device.account.photos.takeSelection();
-
-    const { sessionManager } = await relaunchAndTransferPhotos(device);
-
-    expect(await getSignedInAccount(sessionManager).photos.takeInterruptedForm()).toBeNull();
   });
 });

@@ -2,17 +2,21 @@ import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { UnreadableImageError } from '@/services/errors';
+import type { PhotoCamera } from '@/services/images';
 
 import { getSaveErrorMessage } from '../saveErrorMessage';
+import { useServices } from '../useServices';
 import { useAccount } from '../useSession';
-import { useRecoverableRoute } from './useFormRecovery';
+import { useRecoverableRoute } from './useRecoverableRoute';
 
 export interface PhotoInput {
   readonly isBusy: boolean;
-  readonly errorMessage: string | null;
-  readonly clearError: () => void;
-  /** `takePicture` returns the URI of a temporary file. */
-  readonly addFromCamera: (takePicture: () => Promise<string>) => void;
+  readonly errorMessage: string | undefined;
+  readonly isCameraOpen: boolean;
+  readonly openCamera: () => void;
+  readonly closeCamera: () => void;
+  readonly openCameraSettings: () => void;
+  readonly addFromCamera: (camera: PhotoCamera) => void;
   readonly addFromLibrary: (limit: number) => void;
 }
 
@@ -29,12 +33,15 @@ function getImportErrorMessage(error: unknown): string {
 export function usePhotoInput(
   photoKeys: readonly string[],
   setPhotoKeys: (keys: string[]) => void,
+  { startsWithCamera = false } = {},
 ): PhotoInput {
   const { photos } = useAccount();
+  const { images, openSettings } = useServices();
   const { values, setValues, setSubmitting } = useFormikContext<object>();
   const { route, interruptedForm, clearInterruptedForm } = useRecoverableRoute();
+  const [isCameraOpen, setIsCameraOpen] = useState(startsWithCamera);
   const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string>();
   const addedKeysRef = useRef(interruptedForm?.photoKeys ?? []);
   const isMountedRef = useRef(true);
 
@@ -49,11 +56,16 @@ export function usePhotoInput(
   }
 
   async function addPhotos(selection: Promise<readonly string[]>, previousKeys = photoKeys): Promise<void> {
-    setErrorMessage(null);
+    setErrorMessage(undefined);
     updateBusyState(true);
     const keys: string[] = [];
-    for (const uri of (await selection.catch(showError)) ?? []) {
-      await photos.importPhoto(uri).then((key) => keys.push(key), showError);
+    const uris = (await selection.catch(showError)) ?? [];
+    for (const uri of uris) {
+      try {
+        keys.push(await photos.importPhoto(uri));
+      } catch (error) {
+        showError(error);
+      }
     }
     if (!isMountedRef.current) return photos.discardDrafts(keys);
     addedKeysRef.current = [...addedKeysRef.current, ...keys];
@@ -65,6 +77,17 @@ export function usePhotoInput(
     await photos.openLibrary({ route, values, photoKeys }, limit);
     // If Android destroyed this form meanwhile, the selection belongs to the reopened one.
     return isMountedRef.current ? photos.takeSelection() : [];
+  }
+
+  async function openCameraSettings(): Promise<void> {
+    await photos.saveSnapshot({ route, values, photoKeys });
+    await openSettings();
+  }
+
+  function closeCamera(): void {
+    setIsCameraOpen(false);
+    setErrorMessage(undefined);
+    void photos.discardSnapshot();
   }
 
   const restoreInterruptedForm = useEffectEvent(() => {
@@ -87,8 +110,11 @@ export function usePhotoInput(
   return {
     isBusy,
     errorMessage,
-    clearError: () => setErrorMessage(null),
-    addFromCamera: (takePicture) => void addPhotos(takePicture().then((uri) => [uri])),
+    isCameraOpen,
+    openCamera: () => setIsCameraOpen(true),
+    closeCamera,
+    openCameraSettings: () => void openCameraSettings().catch(showError),
+    addFromCamera: (camera) => void addPhotos(images.capturePhoto(camera).then((uri) => [uri])),
     addFromLibrary: (limit) => void addPhotos(pickFromLibrary(limit)),
   };
 }

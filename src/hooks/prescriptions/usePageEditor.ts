@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useFormField } from '@/components/form/useFormField';
 import { MAX_PAGE_COUNT } from '@/models/prescription';
 
@@ -10,25 +8,20 @@ export interface PageEditor {
   readonly remainingCount: number;
   readonly error: string | undefined;
   readonly input: PhotoInput;
-  readonly isCameraOpen: boolean;
-  readonly setIsCameraOpen: (isCameraOpen: boolean) => void;
   readonly removePage: (pageKey: string) => void;
 }
 
 /** Edits the `pageKeys` value of the enclosing Formik form. */
 export function usePageEditor({ startsWithCamera = false } = {}): PageEditor {
   const { value: pageKeys, error, setValue } = useFormField<string[]>('pageKeys');
-  const input = usePhotoInput(pageKeys, setValue);
-  const [isCameraOpen, setIsCameraOpen] = useState(startsWithCamera);
+  const input = usePhotoInput(pageKeys, setValue, { startsWithCamera });
 
   return {
     pageKeys,
     remainingCount: MAX_PAGE_COUNT - pageKeys.length,
     // The camera shows import errors itself.
-    error: isCameraOpen ? undefined : (input.errorMessage ?? error),
+    error: input.isCameraOpen ? undefined : (input.errorMessage ?? error),
     input,
-    isCameraOpen,
-    setIsCameraOpen,
     removePage: (pageKey) => setValue(pageKeys.filter((key) => key !== pageKey)),
   };
 }

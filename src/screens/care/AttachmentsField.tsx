@@ -35,12 +35,7 @@ export function AttachmentsField(): ReactElement {
   const hasNewPages = editor.pageKeys.length > 0;
 
   // Once there are new pages, their own field adds further ones.
-  const options = hasNewPages
-    ? []
-    : getPhotoSourceOptions({
-        onCamera: () => editor.setIsCameraOpen(true),
-        onLibrary: () => editor.input.addFromLibrary(editor.remainingCount),
-      });
+  const options = hasNewPages ? [] : getPhotoSourceOptions(editor.input, editor.remainingCount);
   if (prescriptions.length > 0) {
     options.push({
       label: 'Use a saved prescription',

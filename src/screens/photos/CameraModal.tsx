@@ -8,7 +8,6 @@ import { Banner } from '@/components/feedback/Banner';
 import { Column } from '@/components/layout/Column';
 import { useCameraPermission } from '@/hooks/photos/useCameraPermission';
 import type { PhotoInput } from '@/hooks/photos/usePhotoInput';
-import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/theme';
 
 import { CameraControls } from './CameraControls';
@@ -24,13 +23,14 @@ type Props = {
   readonly remainingCount: number;
   /** The photos added so far. With them, the modal shows a Done button. */
   readonly strip?: ReactNode;
-  readonly onClose: () => void;
 };
 
-/** The full-screen camera, with the library as an alternative. The form behind it stays mounted. */
-export function CameraModal({ title, hint, input, remainingCount, strip, onClose }: Props): ReactElement {
+/**
+ * The full-screen camera, with the library as an alternative. Only a tap closes it: on iOS the picker
+ * returns while it is still being dismissed, and a Modal that is unmounted then stays on the screen.
+ */
+export function CameraModal({ title, hint, input, remainingCount, strip }: Props): ReactElement {
   const styles = useStyles();
-  const { openSettings } = useServices();
   const permission = useCameraPermission();
   const cameraRef = useRef<CameraView>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
@@ -40,14 +40,8 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
   const pickPhotos = (): void => input.addFromLibrary(remainingCount);
   const libraryAction = { label: 'Choose from library', isDisabled: !canAdd, onPress: pickPhotos };
 
-  function closeModal(): void {
-    input.clearError();
-    onClose();
-  }
-
   function capturePhoto(): void {
-    const camera = cameraRef.current;
-    if (camera) input.addFromCamera(async () => (await camera.takePictureAsync()).uri);
+    if (cameraRef.current) input.addFromCamera(cameraRef.current);
   }
 
   function renderPreview(): ReactElement {
@@ -58,7 +52,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
           icon="camera-off-outline"
           title="Allow camera in Settings"
           message="Equistre needs your permission to take photos. You can still choose them from your library."
-          actions={[{ label: 'Open Settings', onPress: openSettings }, libraryAction]}
+          actions={[{ label: 'Open Settings', onPress: input.openCameraSettings }, libraryAction]}
         />
       );
     }
@@ -97,15 +91,17 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={closeModal}
+      onRequestClose={input.closeCamera}
     >
-      <MediaScreen title={title} closeLabel="Close camera" onClose={closeModal}>
+      <MediaScreen title={title} closeLabel="Close camera" onClose={input.closeCamera}>
         {renderPreview()}
         <Column style={styles.footer}>
           {input.errorMessage ? <Banner tone="danger" title={input.errorMessage} /> : null}
           {strip}
           {isDenied || cameraState === 'failed' ? (
-            (strip || input.isBusy) && <Button label="Done" isLoading={input.isBusy} onPress={closeModal} />
+            (strip || input.isBusy) && (
+              <Button label="Done" isLoading={input.isBusy} onPress={input.closeCamera} />
+            )
           ) : (
             <CameraControls
               isBusy={input.isBusy}
@@ -113,7 +109,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip, onClose
               canCapture={canAdd && cameraState === 'ready'}
               onPick={pickPhotos}
               onCapture={capturePhoto}
-              onDone={strip ? closeModal : undefined}
+              onDone={strip ? input.closeCamera : undefined}
             />
           )}
         </Column>

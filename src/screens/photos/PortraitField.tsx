@@ -25,17 +25,11 @@ export function PortraitField({ name, colour }: Props): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { value: photoKey, setValue } = useFormField<string | null>(name);
-  const [overlay, setOverlay] = useState<'options' | 'camera' | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
-  const input = usePhotoInput(photoKey ? [photoKey] : [], (keys) => {
-    setValue(keys.at(-1) ?? null);
-    closeOverlay();
-  });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const input = usePhotoInput(photoKey ? [photoKey] : [], (keys) => setValue(keys.at(-1) ?? null));
+  const portrait = <HorseAvatar horse={{ colour, photoKey }} size="hero" />;
 
-  const options = getPhotoSourceOptions({
-    onCamera: () => setOverlay('camera'),
-    onLibrary: () => input.addFromLibrary(1),
-  });
+  const options = getPhotoSourceOptions(input, 1);
   if (photoKey) {
     options.push({
       label: 'Remove photo',
@@ -46,15 +40,15 @@ export function PortraitField({ name, colour }: Props): ReactElement {
   }
 
   return (
-    <Field error={input.errorMessage ?? undefined}>
+    <Field error={input.isCameraOpen ? undefined : input.errorMessage}>
       <Touchable
         aria-busy={input.isBusy}
         disabled={input.isBusy}
-        onPress={() => setOverlay('options')}
+        onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
         <View>
-          <HorseAvatar horse={{ colour, photoKey }} size="hero" />
+          {portrait}
           <View style={styles.badge}>
             {input.isBusy ? (
               <ActivityIndicator aria-hidden color={colors.onPrimary} />
@@ -68,18 +62,18 @@ export function PortraitField({ name, colour }: Props): ReactElement {
         </Text>
       </Touchable>
       <OptionSheet
-        isVisible={overlay === 'options'}
+        isVisible={isSheetVisible}
         title="Photo"
         options={options}
-        onDismiss={closeOverlay}
+        onDismiss={() => setIsSheetVisible(false)}
       />
-      {overlay === 'camera' && (
+      {input.isCameraOpen && (
         <CameraModal
           title="Portrait"
           hint="Keep the head in the middle"
           input={input}
           remainingCount={1}
-          onClose={closeOverlay}
+          strip={photoKey !== null && <View style={styles.preview}>{portrait}</View>}
         />
       )}
     </Field>
@@ -88,6 +82,7 @@ export function PortraitField({ name, colour }: Props): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  preview: { alignSelf: 'center' },
   badge: {
     position: 'absolute',
     right: -spacing.xs,

@@ -1,10 +1,14 @@
 import type { SheetOption } from '@/components/feedback/OptionSheet';
+import type { PhotoInput } from '@/hooks/photos/usePhotoInput';
 
-type Handlers = { readonly onCamera: () => void; readonly onLibrary: () => void };
-
-export function getPhotoSourceOptions({ onCamera, onLibrary }: Handlers): SheetOption[] {
+export function getPhotoSourceOptions(input: PhotoInput, limit: number): SheetOption[] {
   return [
-    { label: 'Take a photo', icon: 'camera-outline', tone: 'primary', onPress: onCamera },
-    { label: 'Choose from library', icon: 'image-multiple-outline', tone: 'primary', onPress: onLibrary },
+    { label: 'Take a photo', icon: 'camera-outline', tone: 'primary', onPress: input.openCamera },
+    {
+      label: 'Choose from library',
+      icon: 'image-multiple-outline',
+      tone: 'primary',
+      onPress: () => input.addFromLibrary(limit),
+    },
   ];
 }

@@ -42,6 +42,15 @@ describe('portrait', () => {
     expect(listPhotoFileKeys(device)).toEqual([horse?.photoKey]);
   });
 
+  it('leaves the camera open after a photo is chosen from its library button', async () => {
+    const device = await openHorseForm();
+    await pressButton('Add a photo');
+
+    await pickPhoto(device, 'Take a photo');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();
+  });
+
   it('is removed on request', async () => {
     const { database } = await openHorseForm('key-1');
 
@@ -77,5 +86,50 @@ describe('after Android destroys the app behind the photo picker', () => {
     expect(screen.getByLabelText('Product')).toHaveDisplayValue('Tetapur');
     expect(screen.getAllByRole('button', { name: /^Page \d$/ })).toHaveLength(2);
     expect(listPhotoFileKeys(device)).toHaveLength(2);
+  });
+
+  it('does not reopen a form that was discarded before the picker returned', async () => {
+    const device = await renderHorseTab(buildHorse(), 'Care');
+    await pressButton('Record care');
+    await fillField('Product', 'Tetapur');
+    jest.spyOn(device.services.images, 'pickFromLibrary').mockReturnValue(new Promise(() => undefined));
+    await pickPhoto(device, 'Attach a prescription');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await relaunchApp();
+
+    expect(screen.queryByLabelText('Product')).toBeNull();
+  });
+});
+
+describe('after iOS terminates the app for a changed camera permission', () => {
+  async function openSettingsFromCareForm() {
+    const device = await renderHorseTab(buildHorse(), 'Care');
+    device.services.camera.setDialogResponse('denied');
+    await pressButton('Record care');
+    await fillField('Product', 'Tetapur');
+    await pickPhoto(device, 'Attach a prescription');
+    await pressButton('Add a page');
+    await pressButton('Open Settings');
+  }
+
+  it('reopens the form with its input and its page', async () => {
+    await openSettingsFromCareForm();
+
+    await relaunchApp();
+
+    expect(screen.getByLabelText('Product')).toHaveDisplayValue('Tetapur');
+    expect(screen.getByRole('button', { name: 'Page 1' })).toBeOnTheScreen();
+  });
+
+  it('does not reopen a form that was saved meanwhile', async () => {
+    await openSettingsFromCareForm();
+    await pressButton('Done');
+    await pressButton('Save care');
+
+    await relaunchApp();
+
+    expect(screen.queryByLabelText('Product')).toBeNull();
   });
 });

@@ -15,8 +15,8 @@ const THUMBNAIL_WIDTH = 60;
 type Props = { readonly editor: PageEditor };
 
 export function PageCamera({ editor }: Props): ReactElement | null {
-  const { pageKeys, remainingCount, input, isCameraOpen, setIsCameraOpen } = editor;
-  if (!isCameraOpen) return null;
+  const { pageKeys, remainingCount, input } = editor;
+  if (!input.isCameraOpen) return null;
   return (
     <CameraModal
       title={pageKeys.length > 0 ? formatCount(pageKeys.length, 'page') : 'Prescription'}
@@ -28,7 +28,6 @@ export function PageCamera({ editor }: Props): ReactElement | null {
       input={input}
       remainingCount={remainingCount}
       strip={pageKeys.length > 0 && <PageStrip editor={editor} />}
-      onClose={() => setIsCameraOpen(false)}
     />
   );
 }

@@ -17,7 +17,7 @@ import { RemovePageButton } from './RemovePageButton';
 type Props = { readonly label: string; readonly editor: PageEditor };
 
 export function PagesField({ label, editor }: Props): ReactElement {
-  const { pageKeys, remainingCount, error, input, setIsCameraOpen } = editor;
+  const { pageKeys, remainingCount, error, input } = editor;
   const navigation = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -40,7 +40,7 @@ export function PagesField({ label, editor }: Props): ReactElement {
           <Touchable
             aria-busy={input.isBusy}
             disabled={input.isBusy}
-            onPress={() => setIsCameraOpen(true)}
+            onPress={input.openCamera}
             style={styles.addTile}
           >
             {input.isBusy ? (

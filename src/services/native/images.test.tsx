@@ -1,10 +1,16 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
-import { UnreadableImageError } from '../errors';
+import { DiskFullError, UnreadableImageError } from '../errors';
 import { createImageService } from './images';
 
 const mockManipulate = jest.fn();
+const mockPaths = { availableDiskSpace: Infinity };
 
+jest.mock('expo-file-system', () => ({
+  get Paths() {
+    return mockPaths;
+  },
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: (uri: string) => mockManipulate(uri) },
@@ -33,7 +39,43 @@ function mockNextImage(width: number, height: number) {
   return { context, image };
 }
 
+beforeEach(() => {
+  mockPaths.availableDiskSpace = Infinity;
+});
+
+describe('capturePhoto', () => {
+  it('rejects with DiskFullError when the camera fails on a full disk', async () => {
+    mockPaths.availableDiskSpace = 0;
+    const camera = { takePictureAsync: () => Promise.reject(new Error('Failed to save image')) };
+
+    await expect(images.capturePhoto(camera)).rejects.toThrow(DiskFullError);
+  });
+});
+
 describe('pickFromLibrary', () => {
+  it('requests the images in the order of selection', async () => {
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue(buildSelection(['a', 'b']));
+
+    await images.pickFromLibrary(2);
+
+    expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ orderedSelection: true }),
+    );
+  });
+
+  it.each([
+    { availableDiskSpace: Infinity, expectedError: UnreadableImageError },
+    { availableDiskSpace: 0, expectedError: DiskFullError },
+  ])(
+    'rejects with $expectedError.name when the picker fails with $availableDiskSpace free bytes',
+    async ({ availableDiskSpace, expectedError }) => {
+      mockPaths.availableDiskSpace = availableDiskSpace;
+      jest.mocked(launchImageLibraryAsync).mockRejectedValue(new Error('Failed to read picked image'));
+
+      await expect(images.pickFromLibrary(2)).rejects.toThrow(expectedError);
+    },
+  );
+
   it('returns no more images than the limit', async () => {
     jest.mocked(launchImageLibraryAsync).mockResolvedValue(buildSelection(['a', 'b', 'c']));
 

@@ -19,13 +19,10 @@ export function createImageService(): ImageService {
   // Images are decoded at full size, so decoding several at once can exhaust memory.
   const enqueueTask = createSerialQueue();
   return {
+    capturePhoto: async (camera) => (await detectDiskFull(() => camera.takePictureAsync())).uri,
     pickFromLibrary: async (limit) => {
       assertSelectionLimit(limit);
-      const result = await launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: limit > 1,
-        selectionLimit: limit,
-      });
+      const result = await detectDiskFull(() => launchPicker(limit));
       // The fallback picker of older Android versions ignores selectionLimit.
       return getSelectedUris(result).slice(0, limit);
     },
@@ -35,6 +32,20 @@ export function createImageService(): ImageService {
     },
     compressImage: (uri) => enqueueTask(() => compressImage(uri)),
   };
+}
+
+/** The picker decodes each image and copies it to the cache, so it is the first step that can fail. */
+async function launchPicker(limit: number): Promise<ImagePickerResult> {
+  try {
+    return await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: limit > 1,
+      orderedSelection: limit > 1,
+      selectionLimit: limit,
+    });
+  } catch (error) {
+    throw new UnreadableImageError('the photo library', { cause: error });
+  }
 }
 
 function getSelectedUris({ assets }: ImagePickerResult): string[] {

@@ -34,7 +34,7 @@ export const photosMigration = `
   SELECT page.value ->> 'remoteKey', prescriptions.id IN (SELECT id FROM visible_prescriptions)
   FROM prescriptions CROSS JOIN json_each(prescriptions.pages) AS page;
 
-  -- The form behind the photo picker, as JSON, for as long as the picker is open.
+  -- The form behind the photo picker or the system settings, as JSON.
   CREATE TABLE form_snapshots (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     snapshot TEXT NOT NULL

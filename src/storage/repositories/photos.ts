@@ -13,7 +13,7 @@ export interface PendingUpload {
 
 type KeyRow = { readonly key: string };
 
-// The drafts of a form that is waiting for the photo picker are still in use.
+// The drafts of a form that has a snapshot are still in use.
 const IS_UNUSED_DRAFT = `isDraft AND photos.key NOT IN (
   SELECT value FROM form_snapshots CROSS JOIN json_each(snapshot, '$.photoKeys'))`;
 

@@ -33,6 +33,7 @@ export function createFakeImages(files: FakeFiles): FakeImages {
     setPendingSelection: (images) => {
       pendingSelection = [...images];
     },
+    capturePhoto: async () => files.addTemporaryFile(buildJpegBytes()),
     pickFromLibrary: async (limit) => {
       assertSelectionLimit(limit);
       return nextSelection.splice(0).slice(0, limit).map(files.addTemporaryFile);
