@@ -36,7 +36,7 @@ export function BottomSheet({
   if (!isVisible) return null;
 
   return (
-    <Overlay label={title} position="bottom" onDismiss={onDismiss}>
+    <Overlay label={title} position="bottom" hasVirtualizedList={isFullHeight} onDismiss={onDismiss}>
       <View style={[styles.sheet, isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text

@@ -51,14 +51,17 @@ function ModalWindow({ label, onDismiss, children }: WindowProps): ReactElement 
   );
 }
 
-const OverlayWindow = Platform.OS === 'ios' ? IosWindow : ModalWindow;
-
-type Props = WindowProps & { readonly position: 'center' | 'bottom' };
+type Props = WindowProps & {
+  readonly position: 'center' | 'bottom';
+  /** Forces a Modal, which alone detaches a list from the scroll view that renders the overlay. */
+  readonly hasVirtualizedList?: boolean;
+};
 
 /** Shows its children above the whole app, on a scrim that dismisses them. */
-export function Overlay({ label, position, onDismiss, children }: Props): ReactElement {
+export function Overlay({ label, position, hasVirtualizedList, onDismiss, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const OverlayWindow = Platform.OS === 'ios' && !hasVirtualizedList ? IosWindow : ModalWindow;
 
   useEffect(() => {
     Keyboard.dismiss();
