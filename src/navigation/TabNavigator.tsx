@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/Icon';
 import { TabBarIcon } from '@/components/layout/TabBarIcon';
 import { useTabBarOptions } from '@/components/layout/useTabBarOptions';
-import { useOpenPressedReminder } from '@/hooks/planner/useOpenPressedReminder';
+import { useOpenPressedReminder } from '@/hooks/notifications/useOpenPressedReminder';
 import { HorsesScreen } from '@/screens/horses/HorsesScreen';
 import { PlacesScreen } from '@/screens/places/PlacesScreen';
 import { PlannerScreen } from '@/screens/planner/PlannerScreen';

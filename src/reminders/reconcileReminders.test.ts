@@ -182,15 +182,22 @@ describe('a reminder whose time has passed at Save', () => {
     expect(notifications.deliveredNotifications).toMatchObject([{ title: 'Farrier tomorrow at 08:00' }]);
   });
 
-  it('waits for permission', async () => {
+  it('does not fire without permission', async () => {
+    notifications.setPermission('undetermined');
+
+    await saveAct(imminentAct);
+
+    expect(notifications.deliveredNotifications).toEqual([]);
+  });
+
+  it('fires once permission is granted', async () => {
     notifications.setPermission('undetermined');
     await saveAct(imminentAct);
-    const countBeforePermission = notifications.deliveredNotifications.length;
 
     await notifications.requestPermission();
     await runReconciliation();
 
-    expect([countBeforePermission, notifications.deliveredNotifications.length]).toEqual([0, 1]);
+    expect(notifications.deliveredNotifications).toHaveLength(1);
   });
 
   it('does not fire again when the act is renamed', async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildActDueAt } from '@/test/plannerRecords';
+import { APOLLO, buildActDueAt, WEEKLY } from '@/test/plannerRecords';
 
-import { describeReminderTime, formatDue, formatReminderTitle } from './plannedActText';
+import { describeActDeletion, describeReminderTime, formatDue, formatReminderTitle } from './plannedActText';
 
 const NOW = new Date('2027-01-09T09:41');
 
@@ -26,6 +26,20 @@ describe('formatReminderTitle', () => {
     ['2027-01-14T08:30', 'Farrier on 14 Jan at 08:30'],
   ])('formats %s as "%s"', (localDueAt, expected) => {
     expect(formatReminderTitle(buildActDueAt(localDueAt), NOW)).toBe(expected);
+  });
+});
+
+describe('describeActDeletion', () => {
+  const act = { ...buildActDueAt('2027-01-10T08:30', WEEKLY), horses: [APOLLO] };
+
+  it('says that a planned series ends', () => {
+    expect(describeActDeletion(act)).toContain('for Apollo, and will stop repeating.');
+  });
+
+  it('says that the care record of a done act is kept', () => {
+    const text = describeActDeletion({ ...act, status: 'done', doneCareActId: 'care-1' });
+
+    expect(text).toContain('for Apollo. Its care record is kept.');
   });
 });
 

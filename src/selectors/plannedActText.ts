@@ -59,6 +59,12 @@ export function describeReminderTime(
     : 'It’s due soon, so you’ll be reminded when you save.';
 }
 
+export function describeActDeletion(act: PlannedActWithHorses): string {
+  const removal = `It will be removed from the planner for ${formatHorseNames(act)}`;
+  if (act.status === 'planned' && act.repeatUnit) return `${removal}, and will stop repeating.`;
+  return act.doneCareActId ? `${removal}. Its care record is kept.` : `${removal}.`;
+}
+
 function formatDayAndTime(timestamp: Timestamp, now: Date): string {
   const day = formatRelativeDayInSentence(timestamp, now);
   const hasDayName = Math.abs(differenceInCalendarDays(timestamp, now)) <= 1;

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDialog } from '@/components/feedback/DialogProvider';
 import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { getNextDueAt } from '@/models/planner/recurrence';
-import { formatHorseNames } from '@/selectors/plannedActText';
+import { describeActDeletion } from '@/selectors/plannedActText';
 import {
   useCompletePlannedActMutation,
   useDeletePlannedActMutation,
@@ -60,16 +60,15 @@ export function usePlannedActActions(): PlannedActActions {
   function reopenAct(act: PlannedActWithHorses): void {
     runAction(async () => {
       await reopenPlannedAct(act.id).unwrap();
-      showSuccess(`${act.title} is planned again`);
+      showSuccess(`${act.title} is planned again${act.doneCareActId ? '. Its care record is kept.' : ''}`);
     });
   }
 
   function deleteAct(act: PlannedActWithHorses): void {
-    const endsSeries = act.status === 'planned' && act.repeatUnit !== null;
     runAction(async () => {
       const isConfirmed = await confirmAction({
         title: `Delete “${act.title}”?`,
-        message: `It will be removed from the planner for ${formatHorseNames(act)}${endsSeries ? ', and will stop repeating' : ''}.`,
+        message: describeActDeletion(act),
         confirmLabel: 'Delete',
         isDestructive: true,
       });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { toDateString } from '@/utils/dates';
 
 import type { CareActWithLinks, Treatment } from './careAct';
-import { parseWholeNumber } from '../planner/wholeNumber';
+import { parseWholeNumber } from '../wholeNumber';
 import { pageKeysSchema } from '../prescription';
 import { CARE_KINDS, type CareKind } from '../records';
 import { horseIdsSchema, noteSchema, optionalTextSchema, pastDateSchema } from '../validation';

@@ -1,14 +1,13 @@
-import { addDays, addMonths, setHours, startOfDay } from 'date-fns';
+import { addMonths, setHours } from 'date-fns';
 
 import { parseDateString, type DateString, type Timestamp } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 import type { Treatment } from './careAct';
-import { CARE_KIND_TITLES } from '../planner/plannedAct';
+import { CARE_KIND_TITLES, DEFAULT_DUE_HOUR, MAX_TITLE_LENGTH } from '../planner/plannedAct';
+import { getDefaultDueAt } from '../planner/plannedActForm';
 import type { CareKind } from '../records';
 
-const DUE_HOUR = 9;
-const MAX_TITLE_LENGTH = 100;
 const PRESET_MONTH_COUNTS = [1, 3, 6, 12];
 const DEFAULT_MONTH_COUNTS: Readonly<Record<CareKind, number>> = {
   vaccination: 6,
@@ -17,7 +16,7 @@ const DEFAULT_MONTH_COUNTS: Readonly<Record<CareKind, number>> = {
 };
 
 function getDueDate(careDate: DateString, monthCount: number): Date {
-  return setHours(addMonths(parseDateString(careDate), monthCount), DUE_HOUR);
+  return setHours(addMonths(parseDateString(careDate), monthCount), DEFAULT_DUE_HOUR);
 }
 
 /** Returns the usual intervals after `careDate` that end later than `now`. */
@@ -33,7 +32,7 @@ export function listNextDuePresets(careDate: DateString, now: Date): { value: Ti
 /** Returns the end of the kind's default interval, or tomorrow if that has passed. */
 export function suggestNextDueAt({ kind, date }: Pick<Treatment, 'kind' | 'date'>, now: Date): Timestamp {
   const dueDate = getDueDate(date, DEFAULT_MONTH_COUNTS[kind]);
-  return (dueDate > now ? dueDate : setHours(startOfDay(addDays(now, 1)), DUE_HOUR)).toISOString();
+  return dueDate > now ? dueDate.toISOString() : getDefaultDueAt(undefined, now);
 }
 
 /** Names the vaccine, because a horse can be due for several. */

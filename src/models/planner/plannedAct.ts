@@ -1,5 +1,8 @@
 import type { CareKind, Horse, PlannedAct, RecordFields } from '../records';
 
+export const MAX_TITLE_LENGTH = 100;
+export const DEFAULT_DUE_HOUR = 9;
+
 /** The fields of a planned act that the keeper enters. */
 export type PlannedActDetails = Omit<RecordFields<PlannedAct>, 'status' | 'doneCareActId'>;
 

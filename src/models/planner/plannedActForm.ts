@@ -11,15 +11,13 @@ import {
   type CareKind,
   type PlannedActCategory,
 } from '../records';
-import { createRequiredTextSchema } from '../validation';
-import { CARE_KIND_TITLES, type PlannedActDetails } from './plannedAct';
+import { createRequiredTextSchema, horseIdsSchema } from '../validation';
+import { CARE_KIND_TITLES, DEFAULT_DUE_HOUR, MAX_TITLE_LENGTH, type PlannedActDetails } from './plannedAct';
 import { reminderOffsetSchema, toReminderOffsetValues } from './reminderOffset';
-import { parseWholeNumber } from './wholeNumber';
+import { parseWholeNumber } from '../wholeNumber';
 
-const MAX_TITLE_LENGTH = 100;
 const MAX_HORSE_COUNT = 5000;
 const MAX_REPEAT_EVERY = 99;
-const DEFAULT_DUE_HOUR = 9;
 
 const repeatSchema = z
   .object({ unit: z.enum(REPEAT_UNITS).nullable(), every: z.string() })
@@ -30,10 +28,7 @@ const repeatSchema = z
 
 export const plannedActFormSchema = z
   .object({
-    horseIds: z
-      .array(z.string())
-      .min(1, 'Choose at least one horse.')
-      .max(MAX_HORSE_COUNT, `Choose at most ${MAX_HORSE_COUNT} horses.`),
+    horseIds: horseIdsSchema.max(MAX_HORSE_COUNT, `Choose at most ${MAX_HORSE_COUNT} horses.`),
     category: z.enum(PLANNED_ACT_CATEGORIES),
     careKind: z.enum(CARE_KINDS),
     title: createRequiredTextSchema('Enter a title.', MAX_TITLE_LENGTH),

@@ -9,7 +9,11 @@ import type { PlannedAct, RepeatUnit } from '../records';
 const DERIVED_ID_NAMESPACE = '5c0f6f0e-8d5b-4f0a-9a53-7e1b2c64d3a7';
 
 const ADD_FUNCTIONS = { days: addDays, weeks: addWeeks, months: addMonths };
-const SINGULAR_UNITS: Readonly<Record<RepeatUnit, string>> = { days: 'day', weeks: 'week', months: 'month' };
+export const SINGULAR_UNITS: Readonly<Record<RepeatUnit, string>> = {
+  days: 'day',
+  weeks: 'week',
+  months: 'month',
+};
 
 export type PlannedActDraft = Omit<PlannedAct, 'updatedAt'>;
 type Repeat = Pick<PlannedAct, 'repeatUnit' | 'repeatEvery'>;

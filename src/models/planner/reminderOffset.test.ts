@@ -15,6 +15,7 @@ describe('reminderOffsetSchema', () => {
 
   it.each([
     ['10081', 'minute', 10_080],
+    ['1 30', 'minute', 10_080],
     ['169', 'hour', 168],
     ['8', 'day', 7],
     ['-1', 'day', 7],
@@ -25,6 +26,10 @@ describe('reminderOffsetSchema', () => {
     expect(error?.issues).toMatchObject([
       { path: ['amount'], message: `Enter a whole number from 0 to ${expectedMax}.` },
     ]);
+  });
+
+  it('accepts a space between thousands', () => {
+    expect(reminderOffsetSchema.parse({ preset: 'custom', amount: '10 080', unit: 'minute' })).toBe(10_080);
   });
 
   it('ignores the typed amount when a preset is selected', () => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { formatCount } from '@/utils/text';
 
-import { parseWholeNumber } from './wholeNumber';
+import { parseWholeNumber } from '../wholeNumber';
 
 export const OFFSET_UNITS = ['minute', 'hour', 'day'] as const;
 export type OffsetUnit = (typeof OFFSET_UNITS)[number];

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/feedback/BottomSheet';
 import { FormErrorBanner } from '@/components/form/FormErrorBanner';
-import { useDefaultReminderForm } from '@/hooks/planner/useDefaultReminderForm';
+import { useDefaultReminderForm } from '@/hooks/notifications/useDefaultReminderForm';
 
 import { ReminderOffsetField } from '../planner/ReminderOffsetField';
 

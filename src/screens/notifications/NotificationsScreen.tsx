@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { GroupedRow } from '@/components/list/GroupedRow';
-import { useNotificationCentre } from '@/hooks/planner/useNotificationCentre';
+import { useNotificationCentre } from '@/hooks/notifications/useNotificationCentre';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { buildNotificationSections } from '@/selectors/notificationSections';

@@ -6,7 +6,7 @@ import type { ButtonAction } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListRow } from '@/components/list/ListRow';
-import { useRowLimit } from '@/hooks/planner/useRowLimit';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { buildOpenSections } from '@/selectors/plannerSections';
 import { useListOpenPlannedActsQuery } from '@/store/plannedActsApi';
 import { createThemedStyles } from '@/theme';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ButtonAction } from '@/components/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useRowLimit } from '@/hooks/planner/useRowLimit';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { useNow } from '@/hooks/useNow';
 import type { HorseWithStatus } from '@/models/horse';
 import { formatRepeat } from '@/models/planner/recurrence';

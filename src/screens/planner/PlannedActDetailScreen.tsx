@@ -38,11 +38,13 @@ function PlannedActDetail({ act }: { readonly act: PlannedActWithHorses }): Reac
   const headerActions = (
     <>
       <IconButton icon="trash-can-outline" label="Delete act" onPress={() => deleteAct(act)} />
-      <IconButton
-        icon="pencil-outline"
-        label="Edit act"
-        onPress={() => navigation.navigate('PlannedActEdit', { plannedActId: act.id })}
-      />
+      {act.status === 'planned' && (
+        <IconButton
+          icon="pencil-outline"
+          label="Edit act"
+          onPress={() => navigation.navigate('PlannedActEdit', { plannedActId: act.id })}
+        />
+      )}
     </>
   );
   const footer =

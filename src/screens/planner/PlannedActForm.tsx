@@ -6,13 +6,10 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { usePlannedActForm } from '@/hooks/planner/usePlannedActForm';
-import { useNow } from '@/hooks/useNow';
 import { CARE_KIND_LABELS, PLANNED_ACT_CATEGORY_LABELS } from '@/models/labels';
 import type { InitialPlannedAct } from '@/models/planner/plannedActForm';
-import { getFireAt } from '@/models/planner/reminder';
-import { reminderOffsetSchema } from '@/models/planner/reminderOffset';
+import { SINGULAR_UNITS } from '@/models/planner/recurrence';
 import { CARE_KINDS, PLANNED_ACT_CATEGORIES } from '@/models/records';
-import { describeReminderTime } from '@/selectors/plannedActText';
 
 import { ReminderOffsetField } from './ReminderOffsetField';
 import { ReminderPermissionBanner } from './ReminderPermissionBanner';
@@ -31,15 +28,8 @@ const REPEAT_OPTIONS = [
 ] as const;
 
 export function PlannedActForm({ initialAct }: { readonly initialAct: InitialPlannedAct }): ReactElement {
-  const now = useNow();
-  const { formProps, updateSuggestedTitle } = usePlannedActForm(initialAct);
+  const { formProps, reminderHint, updateSuggestedTitle } = usePlannedActForm(initialAct);
   const { values } = formProps.formik;
-  const remindMinutes = reminderOffsetSchema.safeParse(values.reminder).data;
-  const savedFireAt = initialAct.id ? getFireAt(initialAct) : undefined;
-  const reminderHint =
-    remindMinutes === undefined
-      ? undefined
-      : describeReminderTime({ dueAt: values.dueAt, remindMinutes }, now, savedFireAt);
 
   return (
     <FormScreen
@@ -70,7 +60,7 @@ export function PlannedActForm({ initialAct }: { readonly initialAct: InitialPla
         <TextField
           name="repeat.every"
           label="Repeat every"
-          suffix={values.repeat.unit}
+          suffix={Number(values.repeat.every) === 1 ? SINGULAR_UNITS[values.repeat.unit] : values.repeat.unit}
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus

@@ -15,6 +15,7 @@ import { formatReminderOffset } from '@/models/planner/reminderOffset';
 import type { PlannedAct } from '@/models/records';
 import { formatOverdue } from '@/selectors/plannedActText';
 import { formatDayHeading, formatRelativeDayInSentence, formatTime } from '@/utils/dateFormat';
+import { joinDetails } from '@/utils/text';
 
 import { getActIcon, getActTone, STATUS_BADGES } from './actAppearance';
 
@@ -40,7 +41,7 @@ export function PlannedActSummary({ act }: { readonly act: PlannedAct }): ReactE
           />
         }
         title={act.title}
-        subtitle={kindLabels.filter((label) => label && label !== act.title).join(' · ')}
+        subtitle={joinDetails(kindLabels.filter((label) => label !== act.title))}
       >
         {isOverdue(act, now) ? (
           <Badge label={formatOverdue(act, now)} icon="alert-circle" tone="danger" />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useRowLimit } from '@/hooks/planner/useRowLimit';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { buildHistorySections } from '@/selectors/plannerSections';

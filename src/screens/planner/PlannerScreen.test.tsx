@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { PlannedAct } from '@/models/records';
+import { updateNotificationPrefs } from '@/storage/repositories/notificationPrefs';
 import { listOpenPlannedActs } from '@/storage/repositories/plannedActs';
 import { APOLLO, buildActDueAt, buildPlannerRecords, WEEKLY } from '@/test/plannerRecords';
 import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
@@ -100,6 +101,15 @@ describe('planner', () => {
     expect(screen.getByText('Skipped')).toBeOnTheScreen();
   });
 
+  it('offers no editing of a finished act', async () => {
+    await openPlanner({ ...weeklyAct, status: 'done' });
+
+    await pressButton(/^Farrier/);
+
+    expect(screen.getByRole('button', { name: 'Mark as planned' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit act' })).not.toBeOnTheScreen();
+  });
+
   it('deletes an act after confirmation', async () => {
     await openPlanner(weeklyAct);
     await pressButton(/^Farrier/);
@@ -166,6 +176,28 @@ describe('planned act form', () => {
     await pressButton('Farrier', 'radio');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Front shoes');
+  });
+
+  it('starts a custom reminder from the selected preset', async () => {
+    await openPlanner();
+    await pressButton('Plan an act');
+    await pressButton('15 minutes', 'radio');
+
+    await pressButton('Custom', 'radio');
+
+    expect(screen.getByLabelText('How long before')).toHaveDisplayValue('15');
+  });
+
+  it('promises no reminder while reminders are switched off', async () => {
+    const { database } = await openPlanner();
+    await act(() =>
+      database.write((transaction) => updateNotificationPrefs(transaction, { reminders: false })),
+    );
+
+    await pressButton('Plan an act');
+
+    expect(screen.getByText('Reminders are switched off')).toBeOnTheScreen();
+    expect(screen.queryByText(/be reminded/)).not.toBeOnTheScreen();
   });
 
   it('reports an interval that is out of range', async () => {

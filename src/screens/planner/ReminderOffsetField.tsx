@@ -9,6 +9,7 @@ import {
   formatReminderOffset,
   OFFSET_UNITS,
   PRESET_REMIND_MINUTES,
+  toReminderOffsetValues,
   type OffsetUnit,
   type ReminderOffsetValues,
 } from '@/models/planner/reminderOffset';
@@ -27,8 +28,14 @@ type Props = {
 };
 
 export function ReminderOffsetField({ name, hint }: Props): ReactElement {
-  const { value } = useFormField<ReminderOffsetValues>(name);
+  const { value, setValue } = useFormField<ReminderOffsetValues>(name);
   const isCustom = value.preset === 'custom';
+
+  // Custom starts from the preset that was selected last.
+  function handlePresetChange(preset: ReminderOffsetValues['preset']): void {
+    if (preset !== 'custom') setValue(toReminderOffsetValues(preset));
+  }
+
   return (
     <>
       <ChipsField
@@ -36,6 +43,7 @@ export function ReminderOffsetField({ name, hint }: Props): ReactElement {
         label="Remind me before"
         options={PRESET_OPTIONS}
         hint={isCustom ? undefined : hint}
+        onChange={handlePresetChange}
       />
       {isCustom && (
         <>
@@ -43,7 +51,7 @@ export function ReminderOffsetField({ name, hint }: Props): ReactElement {
           <TextField
             name={`${name}.amount`}
             label="How long before"
-            suffix={`${value.unit}s`}
+            suffix={Number(value.amount) === 1 ? value.unit : `${value.unit}s`}
             hint={hint}
             inputMode="numeric"
             returnKeyType="done"

@@ -52,11 +52,4 @@ export const plannerMigration = `
   CREATE VIEW visible_planned_acts AS
   SELECT * FROM planned_acts
   WHERE deleted = 0 AND EXISTS (SELECT 1 FROM planned_act_horses WHERE plannedActId = planned_acts.id);
-
-  -- The successors that this device deleted by reopening their predecessor, as of that deletion.
-  CREATE TABLE revoked_successors (
-    id TEXT PRIMARY KEY,
-    updatedAt TEXT NOT NULL,
-    predecessorId TEXT NOT NULL
-  );
 `;

@@ -12,7 +12,7 @@ import type { QueryResult } from '@/store/queryResult';
 
 import { useFeedback } from '../useFeedback';
 import { useOpenRecord } from '../useOpenRecord';
-import { useRowLimit } from './useRowLimit';
+import { useRowLimit } from '../useRowLimit';
 
 interface NotificationCentre {
   readonly query: QueryResult<NotificationWithAct[]>;
