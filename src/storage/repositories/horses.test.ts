@@ -29,6 +29,34 @@ function writeHorse(database: Database, horse: Horse, firstEntry?: MovementDetai
   );
 }
 
+describe('listHorses', () => {
+  it('returns each field of a horse’s summary', async () => {
+    const details = {
+      idNumber: '0123',
+      microchip: '040098100111917',
+      birthDate: '2017-05-01',
+      colour: 'Bay',
+      photoKey: 'portrait',
+    };
+    const database = await createTestDatabase({ ...presentHorseRecords, horse: [{ ...eclair, ...details }] });
+
+    const horses = await database.read(listHorses);
+
+    expect(horses).toEqual([
+      {
+        ...details,
+        id: eclair.id,
+        name: 'Éclair',
+        foldedName: 'eclair',
+        currentPlaceId: barn.id,
+        lastPlaceId: barn.id,
+        lastMovementAt: entry.at,
+        isDeceased: false,
+      },
+    ]);
+  });
+});
+
 describe('saveHorse', () => {
   it('records the first entry with the horse', async () => {
     const database = await createTestDatabase({ place: [barn] });

@@ -9,19 +9,62 @@ import type { SqlReader, Transaction } from '../database';
 import { deleteRecords, saveRecords } from '../records';
 import { recordMovements } from './movements';
 
-type HorseSummaryRow = Omit<HorseSummary, 'isDeceased' | 'foldedName'> & { readonly isDeceased: number };
+type HorseSummaryRow = [
+  id: string,
+  name: string,
+  idNumber: string | null,
+  microchip: string | null,
+  birthDate: DateString | null,
+  colour: string | null,
+  photoKey: string | null,
+  isPresent: number,
+  lastPlaceId: string | null,
+  lastMovementAt: Timestamp | null,
+  isDeceased: number,
+];
 type HorseRow = Omit<HorseWithStatus, 'isDeceased' | 'deleted'> & { readonly isDeceased: number };
+
+function decodeSummaryRow([
+  id,
+  name,
+  idNumber,
+  microchip,
+  birthDate,
+  colour,
+  photoKey,
+  isPresent,
+  lastPlaceId,
+  lastMovementAt,
+  isDeceased,
+]: HorseSummaryRow): HorseSummary {
+  return {
+    id,
+    name,
+    foldedName: foldText(name),
+    idNumber,
+    microchip,
+    birthDate,
+    colour,
+    photoKey,
+    currentPlaceId: isPresent ? lastPlaceId : null,
+    lastPlaceId,
+    lastMovementAt,
+    isDeceased: isDeceased === 1,
+  };
+}
 
 /** Returns every horse, deceased ones included, sorted by name. */
 export async function listHorses(reader: SqlReader): Promise<HorseSummary[]> {
-  const rows = await reader.getAll<HorseSummaryRow>(
-    `SELECT id, name, idNumber, microchip, birthDate, colour, photoKey,
-            currentPlaceId, lastPlaceId, lastMovementAt, isDeceased
+  // One JSON value is read about twice as fast as one row per horse.
+  const result = await reader.getFirst<{ json: string }>(
+    `SELECT json_group_array(json_array(
+       id, name, idNumber, microchip, birthDate, colour, photoKey,
+       currentPlaceId IS NOT NULL, lastPlaceId, lastMovementAt, isDeceased
+     )) AS json
      FROM visible_horses`,
   );
-  return rows
-    .map((row) => ({ ...row, isDeceased: row.isDeceased === 1, foldedName: foldText(row.name) }))
-    .sort((left, right) => compareStrings(left.foldedName, right.foldedName));
+  const rows: HorseSummaryRow[] = JSON.parse(result?.json ?? '[]');
+  return rows.map(decodeSummaryRow).sort((left, right) => compareStrings(left.foldedName, right.foldedName));
 }
 
 export async function getHorse(reader: SqlReader, horseId: string): Promise<HorseWithStatus | null> {
