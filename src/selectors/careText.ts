@@ -1,21 +1,21 @@
 import { differenceInCalendarDays, min } from 'date-fns';
 
 import type { CompletionOffer, PlannedActMatch } from '@/models/care/completionOffers';
-import { CARE_KIND_LABELS } from '@/models/labels';
+import { CARE_KIND_TITLES } from '@/models/planner/plannedAct';
 import { getNextDueAt } from '@/models/planner/recurrence';
 import type { CareAct } from '@/models/records';
 import { formatDuration, formatRelativeDay, formatRelativeDayInSentence } from '@/utils/dateFormat';
 import { parseDateString, type DateString } from '@/utils/dates';
-import { formatNameList } from '@/utils/text';
+import { formatNameList, joinDetails } from '@/utils/text';
 
 /** The product, or the kind of an act that has none. */
 export function formatCareTitle({ kind, product }: Pick<CareAct, 'kind' | 'product'>): string {
-  return product ?? (kind === 'veterinary' ? 'Veterinary care' : CARE_KIND_LABELS[kind]);
+  return product ?? CARE_KIND_TITLES[kind];
 }
 
 /** "1 ml · Batch L48217", or the notes or practitioner of an act that has neither. */
 export function formatCareDetails({ dose, batch, notes, practitioner }: CareAct): string | null {
-  return [dose, batch && `Batch ${batch}`].filter(Boolean).join(' · ') || notes || practitioner;
+  return joinDetails([dose, batch && `Batch ${batch}`]) || notes || practitioner;
 }
 
 /** "Today", "Yesterday", "6 days ago" or "5 months ago". */

@@ -1,6 +1,6 @@
 import type { PhotoState } from '@/models/photo';
 import type { PrescriptionPage, PrescriptionWithLinks } from '@/models/prescription';
-import { formatCount, formatNameList } from '@/utils/text';
+import { formatCount, formatNameList, joinDetails } from '@/utils/text';
 
 import { formatCareTitle } from './careText';
 
@@ -13,7 +13,7 @@ export interface TransferNotice {
 /** "2 pages · Meloxicam", with the products of the linked care acts. */
 export function describePrescription({ pages, careActs }: PrescriptionWithLinks): string {
   const products = formatNameList([...new Set(careActs.map(formatCareTitle))]);
-  return [formatCount(pages.length, 'page'), products].filter(Boolean).join(' · ');
+  return joinDetails([formatCount(pages.length, 'page'), products]);
 }
 
 /** Returns null once every page is both on the server and on this device. */

@@ -41,7 +41,7 @@ export function useCareEditForm(act: CareActWithLinks): CareEditForm {
   });
 
   async function confirmAndDelete(): Promise<void> {
-    const consequence = `${formatCareTitle(act)} of ${formatDate(act.date)} will be removed from the care log and from exports.`;
+    const consequence = `“${formatCareTitle(act)}” (${formatDate(act.date)}) will be removed from the care log and from exports.`;
     const isConfirmed = await confirmAction({
       title: 'Delete this care record?',
       message: isOld

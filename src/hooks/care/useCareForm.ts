@@ -8,6 +8,7 @@ import {
 } from '@/models/care/careForm';
 import {
   buildCompletionOffers,
+  isOfferAccepted,
   type CompletionOffer,
   type PlannedActMatch,
 } from '@/models/care/completionOffers';
@@ -39,8 +40,8 @@ export function useCareForm({ horseIds, kind, plannedAct }: CareFormOptions): Ca
   const { showSuccess } = useFeedback();
 
   // Other acts are only offered: one of the same kind can be for a different vaccine.
-  function getDefaultTitles(careKind: CareKind): string[] {
-    return plannedAct && (plannedAct.careKind ?? careKind) === careKind ? [plannedAct.title] : [];
+  function getDefaultActIds(careKind: CareKind): string[] {
+    return plannedAct && (plannedAct.careKind ?? careKind) === careKind ? [plannedAct.id] : [];
   }
 
   const initialKind = kind ?? plannedAct?.careKind ?? (plannedAct ? 'veterinary' : 'vaccination');
@@ -49,7 +50,7 @@ export function useCareForm({ horseIds, kind, plannedAct }: CareFormOptions): Ca
       ...toCareFormValues(),
       horseIds,
       kind: initialKind,
-      completedTitles: getDefaultTitles(initialKind),
+      acceptedActIds: getDefaultActIds(initialKind),
     },
     schema: careFormSchema,
     onSubmit: async (output) => {
@@ -57,8 +58,8 @@ export function useCareForm({ horseIds, kind, plannedAct }: CareFormOptions): Ca
         plannedActId: act.id,
         horseIds: horses.map((horse) => horse.id),
       }));
-      await saveCare({ ...output, completions }).unwrap();
-      const scope = output.horseIds.length > 1 ? ` for ${output.horseIds.length} horses` : '';
+      const horseCount = await saveCare({ ...output, completions }).unwrap();
+      const scope = horseCount > 1 ? ` for ${horseCount} horses` : '';
       showSuccess(`${CARE_KIND_TITLES[output.treatment.kind]} recorded${scope}`);
       navigation.goBack();
     },
@@ -72,13 +73,13 @@ export function useCareForm({ horseIds, kind, plannedAct }: CareFormOptions): Ca
   // `plannedAct` stays first once another device has completed it, so that its successor is not matched instead.
   const offers = buildCompletionOffers(plannedAct ? [plannedAct, ...openActs] : openActs, values.horseIds);
   const acceptedMatches = offers
-    .filter((offer) => values.completedTitles.includes(offer.title))
+    .filter((offer) => isOfferAccepted(offer, values.acceptedActIds))
     .flatMap((offer) => offer.matches);
 
   return {
     ...form,
     offers,
     acceptedMatches,
-    handleKindChange: (nextKind) => void setFieldValue('completedTitles', getDefaultTitles(nextKind)),
+    handleKindChange: (nextKind) => void setFieldValue('acceptedActIds', getDefaultActIds(nextKind)),
   };
 }

@@ -70,6 +70,10 @@ describe('careFormSchema', () => {
   it.each(['-1', '1.5', '10000', 'ten'])('rejects withdrawalDays "%s"', (withdrawalDays) => {
     expect(getInvalidFields({ withdrawalDays })).toEqual(['withdrawalDays']);
   });
+
+  it('reports invalid withdrawalDays together with the other errors', () => {
+    expect(getInvalidFields({ product: '', withdrawalDays: 'ten' })).toEqual(['product', 'withdrawalDays']);
+  });
 });
 
 describe('toCareFormValues', () => {

@@ -9,7 +9,7 @@ import { CARE_KINDS, type CareKind } from '../records';
 import { horseIdsSchema, noteSchema, optionalTextSchema, pastDateSchema } from '../validation';
 
 // The server enforces the same limits.
-const MAX_WITHDRAWAL_DAYS = 9999;
+const WITHDRAWAL_DAYS_RANGE = { min: 0, max: 9999 };
 const MAX_PRESCRIPTION_COUNT = 100;
 
 const MISSING_PRODUCT_MESSAGES: Readonly<Partial<Record<CareKind, string>>> = {
@@ -40,15 +40,15 @@ export const careFormSchema = z
     pageKeys: pageKeysSchema,
     /** Null gives that prescription the date of the care. */
     prescriptionDate: pastDateSchema.nullable(),
-    /** The titles of the `CompletionOffer`s that the keeper accepted. */
-    completedTitles: z.array(z.string()),
+    /** The planned acts of the `CompletionOffer`s that the keeper accepted. */
+    acceptedActIds: z.array(z.string()),
     /** Null unless "Schedule next" is on. */
     nextDueAt: z
       .string()
       .refine((dueAt) => Date.parse(dueAt) > Date.now(), 'Choose a time that is still ahead.')
       .nullable(),
   })
-  .superRefine(({ kind, product, date, treatmentEndDate }, context) => {
+  .superRefine(({ kind, product, date, treatmentEndDate, withdrawalDays }, context) => {
     if (!product && isProductRequired(kind)) {
       context.addIssue({ code: 'custom', path: ['product'], message: MISSING_PRODUCT_MESSAGES[kind] });
     }
@@ -59,17 +59,15 @@ export const careFormSchema = z
         message: 'The treatment cannot end before it starts.',
       });
     }
+    if (withdrawalDays) {
+      parseWholeNumber(withdrawalDays, { ...WITHDRAWAL_DAYS_RANGE, field: 'withdrawalDays' }, context);
+    }
   })
   .transform(
-    (
-      { horseIds, prescriptionIds, pageKeys, prescriptionDate, completedTitles, nextDueAt, ...fields },
-      context,
-    ) => {
-      const range = { min: 0, max: MAX_WITHDRAWAL_DAYS, field: 'withdrawalDays' };
-      const withdrawalDays =
-        fields.withdrawalDays === null ? null : parseWholeNumber(fields.withdrawalDays, range, context);
+    ({ horseIds, prescriptionIds, pageKeys, prescriptionDate, acceptedActIds, nextDueAt, ...fields }) => {
+      const withdrawalDays = fields.withdrawalDays === null ? null : Number(fields.withdrawalDays);
       const treatment: Treatment = { ...fields, withdrawalDays };
-      return { horseIds, prescriptionIds, pageKeys, prescriptionDate, completedTitles, nextDueAt, treatment };
+      return { horseIds, prescriptionIds, pageKeys, prescriptionDate, acceptedActIds, nextDueAt, treatment };
     },
   );
 
@@ -93,7 +91,7 @@ export function toCareFormValues(act?: CareActWithLinks): CareFormValues {
     prescriptionIds: act?.linkedPrescriptionIds ?? [],
     pageKeys: [],
     prescriptionDate: null,
-    completedTitles: [],
+    acceptedActIds: [],
     nextDueAt: null,
   };
 }

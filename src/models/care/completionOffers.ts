@@ -32,3 +32,8 @@ export function buildCompletionOffers(
   }
   return offers;
 }
+
+/** Compares ids and not titles, because another device can replace an act with its successor of the same title. */
+export function isOfferAccepted({ matches }: CompletionOffer, acceptedActIds: readonly string[]): boolean {
+  return matches.some(({ act }) => acceptedActIds.includes(act.id));
+}

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listAllRecords } from '@/storage/records';
+import { updateNotificationPrefs } from '@/storage/repositories/notificationPrefs';
+import { completePlannedAct } from '@/storage/repositories/plannedActStatus';
 import { buildCareAct, buildHorse, buildPlannedAct, buildPrescription } from '@/test/builders';
 import { buildJpegBytes } from '@/test/fakes/images';
 import { fillField, pickDateTime, pressButton } from '@/test/renderApp';
@@ -100,6 +102,26 @@ describe('care form', () => {
 
     expect(screen.getByRole('button', { name: /^Tetapur booster/ })).toHaveTextContent(/9 Apr/);
   });
+
+  it('warns under "Schedule next" when reminders are switched off', async () => {
+    const { database } = await openCareForm();
+    await act(() =>
+      database.write((transaction) => updateNotificationPrefs(transaction, { reminders: false })),
+    );
+
+    await pressButton(/^Schedule next/, 'switch');
+
+    expect(screen.getByText('Reminders are switched off')).toBeOnTheScreen();
+  });
+
+  it('warns under "Schedule next" when the notification permission is refused', async () => {
+    const { services } = await openCareForm();
+    services.notifications.setDialogResponse('denied');
+
+    await pressButton(/^Schedule next/, 'switch');
+
+    expect(screen.getByText('Notifications are off on this phone')).toBeOnTheScreen();
+  });
 });
 
 describe('prescriptions in the care form', () => {
@@ -147,6 +169,17 @@ describe('planned acts in the care form', () => {
     await pressButton(/^Flu booster/, 'checkbox');
 
     expect(await saveAndListPlannedActs(device)).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('leaves the successor planned when another device completes the ticked act', async () => {
+    const device = await openCareForm({ plannedAct: [{ ...booster, repeatUnit: 'months', repeatEvery: 6 }] });
+    await pressButton(/^Flu booster/, 'checkbox');
+
+    await act(() =>
+      device.database.write((transaction) => completePlannedAct(transaction, { plannedActId: booster.id })),
+    );
+
+    expect(await saveAndListPlannedActs(device)).toMatchObject([{ status: 'done' }, { status: 'planned' }]);
   });
 
   it('leaves an offered act planned by default', async () => {

@@ -5,15 +5,20 @@ import { useFormField } from '@/components/form/useFormField';
 import { CheckboxRow } from '@/components/list/CheckboxRow';
 import { ListGroup } from '@/components/list/ListGroup';
 import { useNow } from '@/hooks/useNow';
-import type { CompletionOffer } from '@/models/care/completionOffers';
+import { type CompletionOffer, isOfferAccepted } from '@/models/care/completionOffers';
 import { describeCompletionOffer } from '@/selectors/careText';
 import { setMembership } from '@/utils/collections';
 
 type Props = { readonly offers: readonly CompletionOffer[] };
 
 export function CompletionOffersField({ offers }: Props): ReactElement | null {
-  const { value: titles, setValue } = useFormField<string[]>('completedTitles');
+  const { value: acceptedActIds, setValue } = useFormField<string[]>('acceptedActIds');
   const now = useNow();
+
+  function setOfferAccepted({ matches }: CompletionOffer, isAccepted: boolean): void {
+    const actIds = matches.map(({ act }) => act.id);
+    setValue([...setMembership(new Set(acceptedActIds), actIds, isAccepted)]);
+  }
 
   if (offers.length === 0) return null;
   return (
@@ -24,8 +29,8 @@ export function CompletionOffersField({ offers }: Props): ReactElement | null {
             key={offer.title}
             title={offer.title}
             subtitle={describeCompletionOffer(offer, now)}
-            isChecked={titles.includes(offer.title)}
-            onChange={(isChecked) => setValue([...setMembership(new Set(titles), [offer.title], isChecked)])}
+            isChecked={isOfferAccepted(offer, acceptedActIds)}
+            onChange={(isChecked) => setOfferAccepted(offer, isChecked)}
           />
         ))}
       </ListGroup>

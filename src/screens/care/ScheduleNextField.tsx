@@ -65,7 +65,8 @@ export function ScheduleNextField({ acceptedMatches }: Props): ReactElement {
                 : undefined
             }
           />
-          {status === 'denied' && <ReminderPermissionBanner />}
+          {/* The key makes the banner read the permission again once the request is answered. */}
+          <ReminderPermissionBanner key={status} />
         </>
       )}
     </Column>

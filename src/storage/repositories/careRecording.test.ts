@@ -51,6 +51,12 @@ describe('recording care', () => {
     await expect(saveVaccination(database, { horseIds: [bijou.id] })).rejects.toThrow(ValidationError);
   });
 
+  it('does not count a horse that was deleted meanwhile', async () => {
+    const database = await createDatabase({ horse: [{ ...bijou, deleted: true }, eden] });
+
+    expect(await saveVaccination(database)).toBe(1);
+  });
+
   it('creates one prescription from new pages and links every act to it', async () => {
     const database = await createDatabase();
 

@@ -11,15 +11,15 @@ import { completePlannedAct } from './plannedActStatus';
 import { savePlannedAct } from './plannedActs';
 import { addPrescriptionHorses, requireVisibleHorseIds, savePrescription } from './prescriptions';
 
-export interface CareInput extends Omit<CareFormOutput, 'completedTitles'> {
+export interface CareInput extends Omit<CareFormOutput, 'acceptedActIds'> {
   /** The act to edit. Absent for new acts. */
   readonly id?: string;
   /** The planned acts to mark done, each for some of `horseIds`. */
   readonly completions?: readonly { readonly plannedActId: string; readonly horseIds: readonly string[] }[];
 }
 
-/** Stores one act for each horse, with the prescription and the planned acts that go with them. */
-export async function saveCare(transaction: Transaction, input: CareInput): Promise<void> {
+/** Stores one act for each horse, with their prescription and planned acts. Returns the number of acts. */
+export async function saveCare(transaction: Transaction, input: CareInput): Promise<number> {
   const { id, treatment, prescriptionIds, pageKeys, prescriptionDate, completions = [], nextDueAt } = input;
   const horseIds = await requireVisibleHorseIds(transaction, input.horseIds);
 
@@ -45,6 +45,7 @@ export async function saveCare(transaction: Transaction, input: CareInput): Prom
     await completePlannedAct(transaction, { ...completion, careActId });
   }
   if (nextDueAt) await scheduleNextCare(transaction, treatment, horseIds, nextDueAt);
+  return acts.length;
 }
 
 /**
