@@ -1,24 +1,33 @@
+import { formatDateTime } from '@/utils/dateFormat';
+
 import type { Place } from '../records';
-import type { Conflict } from './conflicts';
-import { describeMovement, getPlaceName } from './movementText';
+import type { Conflict, ConflictCode } from './conflicts';
+import type { MovementDraft } from './history';
+import { getPlaceName } from './movementText';
 
-/** Says why the two movements of a conflict cannot both stand as they are. */
-export function describeConflict({ code, previous, movement }: Conflict, places: readonly Place[]): string {
-  const laterText = describeMovement(movement, places);
-  if (!previous) return `There is no entry before the ${laterText}.`;
+const CAUSES: Readonly<Record<ConflictCode, string>> = {
+  after_death: 'Nothing can follow a death.',
+  late_birth: 'Nothing can come before a birth.',
+  missing_exit: 'Either an exit is missing between them, or one of the two is extra.',
+  missing_entry: 'Either an entry is missing between them, or one of the two is extra.',
+  missing_move: 'Either a move is missing between them, or one of the two is extra.',
+};
 
-  const earlierText = describeMovement(previous, places);
-  const interval = `between the ${earlierText} and the ${laterText}`;
-  switch (code) {
-    case 'after_death':
-      return `The ${earlierText} records a death, but the ${laterText} follows it.`;
-    case 'late_birth':
-      return `The ${laterText} records a birth, but the ${earlierText} comes before it.`;
-    case 'missing_exit':
-      return `There is no exit ${interval}.`;
-    case 'missing_entry':
-      return `There is no entry ${interval}.`;
-    case 'missing_move':
-      return `There is no move to ${getPlaceName(places, movement.placeId)} ${interval}.`;
-  }
+function getVerb({ type, reason }: MovementDraft): string {
+  if (reason === 'birth') return 'was born at';
+  if (reason === 'death') return 'died at';
+  return type === 'entry' ? 'entered' : 'left';
+}
+
+/** Says what the history claims, and why that is impossible. */
+export function describeConflict(
+  horseName: string,
+  { code, previous, movement }: Conflict,
+  places: readonly Place[],
+): string {
+  const describeStep = (step: MovementDraft): string =>
+    `${getVerb(step)} ${getPlaceName(places, step.placeId)} on ${formatDateTime(step.at)}`;
+
+  if (!previous) return `${horseName} ${describeStep(movement)}, but no entry comes before that.`;
+  return `${horseName} ${describeStep(previous)}, then ${describeStep(movement)}. ${CAUSES[code]}`;
 }

@@ -15,6 +15,7 @@ import { describeMovement, getMovementNoun } from '@/models/movements/movementTe
 import { getMissingMovement } from '@/models/movements/repair';
 import type { Place } from '@/models/records';
 import { createThemedStyles } from '@/theme';
+import { joinDetails } from '@/utils/text';
 
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
@@ -56,9 +57,7 @@ export function ConflictBanner({ horse, conflicts, places }: Props): ReactElemen
     return {
       ...MOVEMENT_ICONS[getMovementNoun(movement)],
       label: `The ${describeMovement(movement, places)}`,
-      description: [MOVEMENT_REASON_LABELS[movement.reason], movement.counterpart]
-        .filter(Boolean)
-        .join(' · '),
+      description: joinDetails([MOVEMENT_REASON_LABELS[movement.reason], movement.counterpart]),
       onPress: () => deleteMovement(movement),
     };
   }
@@ -70,7 +69,7 @@ export function ConflictBanner({ horse, conflicts, places }: Props): ReactElemen
         title={
           conflicts.length > 1 ? `Movements need review (1 of ${conflicts.length})` : 'Movements need review'
         }
-        body={describeConflict(firstConflict, places)}
+        body={describeConflict(horse.name, firstConflict, places)}
         actions={[
           getRepairAction(firstConflict),
           { label: 'Delete the extra one', icon: 'trash-can-outline', onPress: () => setIsChoosing(true) },

@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  BARN,
+  buildEntry,
+  buildExit,
+  buildHistory,
+  buildMove,
+  ECLAIR,
+  MEADOW,
+  PLACES,
+} from '@/test/movementBuilders';
+
+import { describeConflict } from './conflictText';
+import { findConflicts } from './conflicts';
+
+describe('describeConflict', () => {
+  it.each([
+    [
+      'a move recorded twice',
+      [buildEntry(BARN), buildMove(BARN, MEADOW), buildMove(BARN, MEADOW)],
+      'Éclair entered River Meadow on 2 Jan 2027, 09:00, then left Main Barn on 3 Jan 2027, 09:00. ' +
+        'Either a move is missing between them, or one of the two is extra.',
+    ],
+    [
+      'an entry after a death',
+      [buildEntry(BARN), buildExit(BARN, { reason: 'death' }), buildEntry(MEADOW)],
+      'Éclair died at Main Barn on 2 Jan 2027, 09:00, then entered River Meadow on 3 Jan 2027, 09:00. ' +
+        'Nothing can follow a death.',
+    ],
+    [
+      'an exit at the start',
+      [buildExit(BARN)],
+      'Éclair left Main Barn on 1 Jan 2027, 09:00, but no entry comes before that.',
+    ],
+  ])('explains %s', (_description, steps, expectedText) => {
+    const [conflict] = findConflicts(buildHistory(ECLAIR, ...steps));
+
+    expect(describeConflict(ECLAIR.name, conflict!, PLACES)).toBe(expectedText);
+  });
+});
