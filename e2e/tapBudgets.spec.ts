@@ -15,6 +15,7 @@ import {
 
 import { getButton, getText, openTab, signInWithRecords } from './support/app';
 import { expect, test } from './support/fixtures';
+import { startTapCounter } from './support/taps';
 
 const ARRIVAL = { at: '2024-05-14T09:00:00.000Z' };
 const LOAN = { at: '2024-09-01T06:15:00.000Z', reason: 'loan', counterpart: 'Oakfield Stud' } as const;
@@ -22,12 +23,7 @@ const LOAN = { at: '2024-09-01T06:15:00.000Z', reason: 'loan', counterpart: 'Oak
 /** Signs in, then returns a function that reads how many taps the page has received since. */
 async function startCountingTaps(page: Page, movements: Movement[], horses = [ECLAIR, BIJOU]) {
   await signInWithRecords(page, { place: PLACES, horse: horses, movement: movements });
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
+  return startTapCounter(page);
 }
 
 function startWithFullBarn(page: Page) {

@@ -8,7 +8,8 @@ import {
   type HorseWithHistory,
   type MovementDraft,
 } from './history';
-import { validateEntryPlace, validateReason, validateTime, type RuleContext } from './rules';
+import { validateReason } from './reasons';
+import { validateEntryPlace, validateTime, type RuleContext } from './rules';
 import type { ChangePlan, Violation } from './violation';
 
 export interface EditTarget {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Timestamp } from '@/utils/dates';
 
 import { MOVEMENT_REASONS, type MovementReason } from '../records';
-import { noteSchema, optionalTextSchema } from '../validation';
+import { horseIdsSchema, noteSchema, optionalTextSchema } from '../validation';
 import type { MovementMode } from './drafts';
 
 /** The values of the forms that record, edit and repair a movement. */
@@ -18,7 +18,7 @@ export interface MovementFormValues {
 }
 
 const commonFieldsSchema = z.object({
-  horseIds: z.array(z.string()).min(1, 'Choose at least one horse.'),
+  horseIds: horseIdsSchema,
   placeId: z.string('Choose a place.'),
   reason: z.enum(MOVEMENT_REASONS, 'Choose a reason.'),
   at: z.string(),

@@ -8,7 +8,8 @@ import {
   type MovementDraft,
   type MovementHorse,
 } from './history';
-import { validateReason, validateTime, type MovementCandidate } from './rules';
+import { validateReason } from './reasons';
+import { validateTime, type MovementCandidate } from './rules';
 import type { ChangePlan, Violation } from './violation';
 
 /** The movement that resolves a conflict when it is inserted between `previous` and `next`. */

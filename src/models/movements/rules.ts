@@ -6,7 +6,7 @@ import { compareStrings } from '@/utils/text';
 import type { MovementReason, Place } from '../records';
 import type { MovementMode } from './drafts';
 import type { AdjacentMovements, HorseWithLatestMovement, MovementDraft } from './history';
-import { REASONS_BY_MODE } from './reasons';
+import { validateReason } from './reasons';
 import type { Violation } from './violation';
 
 const MAX_HOURS_AHEAD = 1;
@@ -45,17 +45,6 @@ export function validateTime(
   if (birthDate && toDateString(date) < birthDate) return { code: 'before_birth_date', birthDate };
   if (previous && at < previous.at) return { code: 'before_previous', movement: previous };
   if (next && at > next.at) return { code: 'after_next', movement: next };
-  return null;
-}
-
-export function validateReason(
-  mode: MovementMode,
-  reason: MovementReason | null,
-  { previous, next }: AdjacentMovements,
-): Violation | null {
-  if (reason && !REASONS_BY_MODE[mode].includes(reason)) return { code: 'invalid_reason' };
-  if (reason === 'birth' && previous) return { code: 'birth_not_first', movement: previous };
-  if (reason === 'death' && next) return { code: 'death_not_last', movement: next };
   return null;
 }
 

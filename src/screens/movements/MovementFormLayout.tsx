@@ -11,14 +11,13 @@ import { TextField } from '@/components/form/TextField';
 import { useFormField } from '@/components/form/useFormField';
 import type { MovementForm } from '@/hooks/movements/movementForm';
 import { useNow } from '@/hooks/useNow';
-import { MOVEMENT_REASON_LABELS } from '@/models/labels';
 import type { MovementMode } from '@/models/movements/drafts';
 import { getMaxMovementTime } from '@/models/movements/rules';
 import type { ViolationText } from '@/models/movements/violationText';
 
 import { CounterpartField } from './CounterpartField';
+import { createPlaceOption, createReasonOption } from './movementOptions';
 import { HorsePickerField } from '../shared/HorsePickerField';
-import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
 
 type Props = {
   readonly form: MovementForm;
@@ -49,23 +48,13 @@ export function MovementFormLayout({ form, title, headerActions, modeField }: Pr
           name="placeId"
           label={form.placeLabel ?? (isMove ? 'Move to' : 'Place')}
           hint={form.placeHint}
-          options={selectablePlaces.map(({ id, name, type }) => ({
-            value: id,
-            label: name,
-            icon: PLACE_TYPE_ICONS[type].icon,
-          }))}
+          options={selectablePlaces.map(createPlaceOption)}
         />
       ) : (
         <AddPlaceBanner mode={mode} />
       )}
       {renderRuleError('placeId')}
-      {!isMove && (
-        <ChipsField
-          name="reason"
-          label="Reason"
-          options={reasons.map((value) => ({ value, label: MOVEMENT_REASON_LABELS[value] }))}
-        />
-      )}
+      {!isMove && <ChipsField name="reason" label="Reason" options={reasons.map(createReasonOption)} />}
       {renderRuleError('reason')}
       <DateTimeField
         name="at"

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import type { TimelineItem } from '@/selectors/movementTimeline';
 import { createThemedStyles } from '@/theme';
 
+import { NeedsReviewLine } from '../register/NeedsReviewLine';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
 const ICON_SIZE = 36;
@@ -54,11 +55,7 @@ export function TimelineRow({ item, isFirst, isLast, onPress }: Props): ReactEle
               {item.note}
             </IconText>
           ) : null}
-          {item.needsReview && (
-            <IconText icon="alert-circle" tone="danger">
-              Needs review
-            </IconText>
-          )}
+          {item.needsReview && <NeedsReviewLine />}
         </View>
       </Touchable>
     </Card>

@@ -7,6 +7,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { PLACE_TYPE_LABELS } from '@/models/labels';
 import type { Place } from '@/models/records';
+import { joinDetails } from '@/utils/text';
 
 import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
 
@@ -20,7 +21,7 @@ export function PlaceOverview({ place }: { readonly place: Place }): ReactElemen
       <DetailHeader
         leading={<IconTile {...PLACE_TYPE_ICONS[place.type]} shape="squircle" size={TILE_SIZE} />}
         title={place.name}
-        subtitle={[PLACE_TYPE_LABELS[place.type], place.address].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([PLACE_TYPE_LABELS[place.type], place.address])}
       >
         {place.placeCode ? (
           <Text selectable variant="caption" tone="neutral">

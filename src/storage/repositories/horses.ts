@@ -121,33 +121,22 @@ export async function saveHorse(
   return id;
 }
 
-async function countRows(reader: SqlReader, source: string, horseId: string): Promise<number> {
-  const row = await reader.getFirst<{ rowCount: number }>(`SELECT count(*) AS rowCount FROM ${source}`, [
-    horseId,
-  ]);
-  return row?.rowCount ?? 0;
-}
-
 export async function countHorseRecords(reader: SqlReader, horseId: string): Promise<HorseRecordCounts> {
   const hasNoOtherHorse = `instr(horseIds, ?1) AND NOT EXISTS (
     SELECT 1 FROM json_each(horseIds) AS member
     CROSS JOIN horses ON horses.id = member.value AND horses.deleted = 0
     WHERE member.value <> ?1
   )`;
-  return {
-    movementCount: await countRows(reader, 'visible_movements WHERE horseId = ?', horseId),
-    careActCount: await countRows(reader, 'visible_care_acts WHERE horseId = ?', horseId),
-    prescriptionCount: await countRows(
-      reader,
-      `prescriptions WHERE deleted = 0 AND ${hasNoOtherHorse}`,
-      horseId,
-    ),
-    plannedActCount: await countRows(
-      reader,
-      `planned_acts WHERE deleted = 0 AND ${hasNoOtherHorse}`,
-      horseId,
-    ),
-  };
+  const counts = await reader.getFirst<HorseRecordCounts>(
+    `SELECT
+       (SELECT count(*) FROM visible_movements WHERE horseId = ?1) AS movementCount,
+       (SELECT count(*) FROM visible_care_acts WHERE horseId = ?1) AS careActCount,
+       (SELECT count(*) FROM prescriptions WHERE deleted = 0 AND ${hasNoOtherHorse}) AS prescriptionCount,
+       (SELECT count(*) FROM planned_acts WHERE deleted = 0 AND ${hasNoOtherHorse}) AS plannedActCount`,
+    [horseId],
+  );
+  if (!counts) throw new Error(`The count query returned no row for horse ${horseId}`);
+  return counts;
 }
 
 /** The views hide the horse's records, which therefore return if a later edit on another device wins. */

@@ -159,7 +159,7 @@ describe('editMovement', () => {
     expect(await readStatus(database)).toMatchObject({ isDeceased: true });
   });
 
-  it('enforces the rules', async () => {
+  it('rejects a time in the future', async () => {
     const database = await createYard(history);
 
     const result = database.write((transaction) =>
