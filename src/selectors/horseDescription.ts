@@ -2,13 +2,13 @@ import type { HorseRecordCounts, HorseStatus, HorseWithStatus } from '@/models/h
 import { HORSE_SEX_LABELS } from '@/models/labels';
 import type { Place } from '@/models/records';
 import { formatAge, formatDate, formatRelativeDayInSentence } from '@/utils/dateFormat';
-import { formatCount, formatNameList } from '@/utils/text';
+import { formatCount, formatNameList, joinDetails } from '@/utils/text';
 
 /** Returns, for example, "Gelding · 9 years · Selle Français". A deceased horse's age stops at its death. */
 export function describeHorse(horse: HorseWithStatus, now: Date): string {
   const diedAt = horse.isDeceased ? horse.lastMovementAt : null;
   const age = horse.birthDate && formatAge(horse.birthDate, diedAt ?? now);
-  return [HORSE_SEX_LABELS[horse.sex], age, horse.breed].filter(Boolean).join(' · ');
+  return joinDetails([HORSE_SEX_LABELS[horse.sex], age, horse.breed]);
 }
 
 /** Returns, for example, "River Meadow since today". */
@@ -34,6 +34,6 @@ export function describeHorseDeletion(status: HorseStatus, counts: HorseRecordCo
   const loss = `This also removes ${formatNameList(recordTexts, recordTexts.length)}, and cannot be undone.`;
   const advice = status.currentPlaceId
     ? 'If the horse was sold or has left, use Record exit instead.'
-    : 'A horse that was sold or has died should stay in yours.';
+    : 'If the horse was sold or has died, keep it here so that its history stays in the register.';
   return `${loss}\n\nRegisters must be kept for years. ${advice}`;
 }

@@ -18,6 +18,12 @@ import { useNow } from '../useNow';
 import { useScreenForm } from '../useScreenForm';
 import type { MovementForm } from './movementForm';
 
+function describeTimeRange({ previous, next }: MissingMovement): string {
+  if (!previous) return `${formatDateTime(next.at)} or earlier.`;
+  if (previous.at === next.at) return 'The same time as the movements before and after it.';
+  return `Between ${formatDateTime(previous.at)} and ${formatDateTime(next.at)}.`;
+}
+
 export function useMovementRepairForm(
   horse: MovementHorse,
   missing: MissingMovement,
@@ -27,7 +33,7 @@ export function useMovementRepairForm(
   const [insertMissingMovement] = useInsertMissingMovementMutation();
   const { showSuccess } = useFeedback();
   const now = useNow();
-  const { mode, placeId, previous, next } = missing;
+  const { mode, placeId, next } = missing;
 
   const { formProps } = useScreenForm<MovementFormValues, MovementFormOutput>({
     initialValues: {
@@ -54,8 +60,6 @@ export function useMovementRepairForm(
     selectablePlaces: places.filter(({ id }) => id === placeId),
     reasons: listReasons(mode, missing),
     ruleError: violation && describeViolation(violation, [horse], places),
-    timeHint: previous
-      ? `Between ${formatDateTime(previous.at)} and ${formatDateTime(next.at)}.`
-      : `${formatDateTime(next.at)} or earlier.`,
+    timeHint: describeTimeRange(missing),
   };
 }

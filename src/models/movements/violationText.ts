@@ -45,7 +45,7 @@ export function describeViolation(
       return {
         field: 'placeId',
         title: `${subject} at ${placeName}.`,
-        body: 'Record the exit from the place where the horse is.',
+        body: 'An exit is recorded from the place where the horse is, one place at a time.',
       };
     case 'horse_absent':
       return {

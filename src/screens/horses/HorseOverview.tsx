@@ -46,7 +46,7 @@ export function HorseOverview({ horse, ...expansionProps }: Props): ReactElement
           tone="neutral"
           icon="book-open-outline"
           title="Kept in the register"
-          body="If the death was recorded by mistake, open it under Movements and delete it."
+          body="If the death was recorded by mistake, open it under Movements, then change its reason or delete it."
         />
       ) : (
         <TileButtonRow
