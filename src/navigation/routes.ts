@@ -34,8 +34,8 @@ export type MainStackParamList = {
     /** The place of an entry or an exit, or the destination of a move. */
     placeId?: string;
     at?: Timestamp;
-    /** The form was opened from another movement form, and returns to it after saving. */
-    isQuickFix?: boolean;
+    /** Another action needs this movement first. The horses and the mode are fixed, and saving goes back. */
+    isPrerequisite?: boolean;
   };
   MovementEdit: { movementId: string };
   /** Adds the movement that is missing before `nextMovementId`. */

@@ -1,18 +1,16 @@
-import { buildHorse, buildMovement, buildPlace } from './builders';
+import { buildHorse } from './builders';
+import { BARN, BIJOU, buildEntry, buildExit, buildHistory, ECLAIR, MEADOW } from './movementBuilders';
 
-export const barn = buildPlace({ name: 'Main Barn' });
-export const meadow = buildPlace({ name: 'River Meadow', type: 'pasture' });
-export const eclair = buildHorse({ name: 'Éclair', microchip: '250259806114372' });
-export const bijou = buildHorse({ name: 'Bijou' });
-const caramel = buildHorse({ name: 'Caramel' });
-const ulysse = buildHorse({ name: 'Ulysse' });
+const CARAMEL = buildHorse({ name: 'Caramel' });
+const ULYSSE = buildHorse({ name: 'Ulysse' });
 
 /** Éclair and Bijou are at Main Barn, Caramel has no movement, and Ulysse is deceased. */
-export const yardRecords = {
-  place: [barn, meadow],
-  horse: [eclair, bijou, caramel, ulysse],
+export const YARD_RECORDS = {
+  place: [BARN, MEADOW],
+  horse: [ECLAIR, BIJOU, CARAMEL, ULYSSE],
   movement: [
-    ...[eclair, bijou, ulysse].map(({ id }) => buildMovement({ horseId: id, placeId: barn.id })),
-    buildMovement({ horseId: ulysse.id, placeId: barn.id, type: 'exit', reason: 'death', sequenceNumber: 2 }),
+    ...buildHistory(ECLAIR, buildEntry(BARN)),
+    ...buildHistory(BIJOU, buildEntry(BARN)),
+    ...buildHistory(ULYSSE, buildEntry(BARN), buildExit(BARN, { reason: 'death' })),
   ],
 };

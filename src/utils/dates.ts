@@ -15,3 +15,14 @@ export function toDateString(date: Date): DateString {
 export function parseDateString(dateString: DateString): Date {
   return parseISO(dateString);
 }
+
+/** Returns the hour and minute of `time` on `day`, in the device's time zone. */
+export function combineDayAndTime(day: Date, time: Date): Timestamp {
+  return new Date(
+    day.getFullYear(),
+    day.getMonth(),
+    day.getDate(),
+    time.getHours(),
+    time.getMinutes(),
+  ).toISOString();
+}

@@ -2,23 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme';
-import type { Timestamp } from '@/utils/dates';
+import { combineDayAndTime, type Timestamp } from '@/utils/dates';
 
 import { type DateBounds, DateTimeButton } from './DateTimeButton';
 import { Field, type FormFieldProps } from './Field';
 import { useFormField } from './useFormField';
 
 type Props = Omit<FormFieldProps, 'isOptional'> & DateBounds;
-
-function combineDayAndTime(day: Date, time: Date): Timestamp {
-  return new Date(
-    day.getFullYear(),
-    day.getMonth(),
-    day.getDate(),
-    time.getHours(),
-    time.getMinutes(),
-  ).toISOString();
-}
 
 /** The value is a `Timestamp`, edited to the minute. The bounds limit the day only. */
 export function DateTimeField({ name, label, hint, ...bounds }: Props): ReactElement {

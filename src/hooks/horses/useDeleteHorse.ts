@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useDialog } from '@/components/feedback/DialogProvider';
 import type { HorseWithStatus } from '@/models/horse';
+import type { StackNavigation } from '@/navigation/routes';
 import { describeHorseDeletion } from '@/selectors/horseDescription';
 import { useDeleteHorseMutation, useLazyCountHorseRecordsQuery } from '@/store/horsesApi';
 
@@ -12,7 +13,7 @@ const DELETE_ACTION = { value: 'delete', label: 'Delete', isDestructive: true } 
 
 /** Returns a function that deletes `horse` after a confirmation, which offers an exit for a present horse. */
 export function useDeleteHorse(horse: HorseWithStatus, onDeleted: () => void): () => void {
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const { chooseAction } = useDialog();
   const { runAction, showSuccess } = useFeedback();
   const [countHorseRecords] = useLazyCountHorseRecordsQuery();
@@ -24,7 +25,7 @@ export function useDeleteHorse(horse: HorseWithStatus, onDeleted: () => void): (
       message: describeHorseDeletion(horse, await countHorseRecords(horse.id).unwrap()),
       actions: horse.currentPlaceId ? [EXIT_ACTION, DELETE_ACTION] : [DELETE_ACTION],
     });
-    if (choice === 'exit') navigation.navigate('MovementForm', { horseIds: [horse.id], mode: 'exit' });
+    if (choice === 'exit') navigation.replace('MovementForm', { horseIds: [horse.id], mode: 'exit' });
     if (choice !== 'delete') return;
     await deleteHorse(horse.id).unwrap();
     showSuccess(`${horse.name} deleted`);

@@ -1,10 +1,13 @@
-import { useRef, useState } from 'react';
+import type { FormikContextType } from 'formik';
+import { useEffect, useRef, useState } from 'react';
 
 import { formatMicrochip } from '@/models/horse';
 import { horseFormSchema, type HorseFormValues, type HorseInput } from '@/models/horseForm';
 import type { Horse } from '@/models/records';
 import { useSaveHorseMutation } from '@/store/horsesApi';
+import { combineDayAndTime, parseDateString, toDateString } from '@/utils/dates';
 
+import { useDefaultValues } from '../useDefaultValues';
 import { useFeedback } from '../useFeedback';
 import { useScreenForm, type ScreenForm } from '../useScreenForm';
 
@@ -17,7 +20,7 @@ interface HorseFormOptions {
 }
 
 interface HorseForm extends ScreenForm<HorseFormValues> {
-  /** Saves, then clears the horse's fields and keeps those of the first entry. */
+  /** Saves, then clears every field but the place and the time of the first entry. */
   readonly saveAndAddAnother: () => void;
   readonly resetCount: number;
 }
@@ -34,6 +37,16 @@ function getDetailValues(horse?: Horse): Pick<HorseFormValues, keyof HorseInput[
     colour: horse?.colour ?? '',
     ownerDetails: horse?.ownerDetails ?? '',
   };
+}
+
+/** Keeps a first entry with the reason `birth` on the birth date, whichever of the two is set first. */
+function useBirthEntryDate({ values, setFieldValue }: FormikContextType<HorseFormValues>): void {
+  const { reason, birthDate, at } = values;
+  useEffect(() => {
+    const time = new Date(at);
+    if (reason !== 'birth' || !birthDate || birthDate === toDateString(time)) return;
+    void setFieldValue('at', combineDayAndTime(parseDateString(birthDate), time));
+  }, [reason, birthDate, at, setFieldValue]);
 }
 
 export function useHorseForm({ horse, placeId, onSaved }: HorseFormOptions): HorseForm {
@@ -59,15 +72,18 @@ export function useHorseForm({ horse, placeId, onSaved }: HorseFormOptions): Hor
       const horseId = await saveHorse({ ...input, id: horse?.id }).unwrap();
       showSuccess(`${input.details.name} ${horse ? 'saved' : 'added'}`);
       if (!shouldAddAnother) return onSaved(horseId);
-      resetForm({ values: { ...values, ...getDetailValues() } });
+      // The first entry is off screen after the reset. Asking for its reason again shows the kept place and time.
+      resetForm({ values: { ...values, ...getDetailValues(), reason: null, counterpart: '' } });
       setResetCount((count) => count + 1);
     },
   });
+  const { formik } = form.formProps;
+  useDefaultValues(formik, getDetailValues(horse));
+  useBirthEntryDate(formik);
 
   function saveAndAddAnother(): void {
-    const { values, handleSubmit } = form.formProps.formik;
-    addAnotherValuesRef.current = values;
-    handleSubmit();
+    addAnotherValuesRef.current = formik.values;
+    formik.handleSubmit();
   }
 
   return { ...form, saveAndAddAnother, resetCount };

@@ -15,12 +15,12 @@ import { isOldRecord, OLD_RECORD_WARNING } from '@/models/recordAge';
 import type { Place } from '@/models/records';
 import { useEditMovementMutation } from '@/store/movementsApi';
 
+import { useDefaultValues } from '../useDefaultValues';
 import { useFeedback } from '../useFeedback';
 import { useNow } from '../useNow';
 import { useScreenForm } from '../useScreenForm';
 import type { MovementForm } from './movementForm';
 import { useConfirmDeath } from './useConfirmDeath';
-import { useDefaultValues } from './useDefaultValues';
 import { useDeleteMovement } from './useDeleteMovement';
 
 interface MovementEditForm extends MovementForm {
@@ -71,6 +71,7 @@ export function useMovementEditForm(
     note: note || null,
   };
   const plan = planEdit(horse, target, details, { places, now });
+  const isNewDeath = reason === 'death' && movement.reason !== 'death';
   const otherEndOfStay = findOtherEndOfStay(horse.history, movement);
 
   async function confirmSubmit(): Promise<boolean> {
@@ -81,7 +82,7 @@ export function useMovementEditForm(
     );
     if (changesOldRecord && !(await confirmAction({ ...OLD_RECORD_WARNING, confirmLabel: 'Save anyway' })))
       return false;
-    return reason !== 'death' || movement.reason === 'death' || confirmDeath([horse]);
+    return !isNewDeath || confirmDeath([horse]);
   }
 
   return {
@@ -98,6 +99,9 @@ export function useMovementEditForm(
       otherEndOfStay && placeId !== movement.placeId
         ? `This also changes the ${describeMovement(otherEndOfStay, places)}.`
         : undefined,
+    timeHint: isNewDeath
+      ? 'If the horse died while away, keep the day it left and put the date of death in a note.'
+      : undefined,
     requestDeletion: () =>
       deleteMovement(movement, () => {
         skipDiscardPrompt();

@@ -23,12 +23,12 @@ import {
   useRecordMovementsMutation,
 } from '@/store/movementsApi';
 
+import { useDefaultValues } from '../useDefaultValues';
 import { useFeedback } from '../useFeedback';
 import { useNow } from '../useNow';
 import { useScreenForm } from '../useScreenForm';
 import type { MovementForm } from './movementForm';
 import { useConfirmDeath } from './useConfirmDeath';
-import { useDefaultValues } from './useDefaultValues';
 import { useQuickFixes } from './useQuickFixes';
 
 interface NewMovementForm extends MovementForm {
@@ -53,7 +53,7 @@ export function useMovementForm(
       ...initialDefaults,
       horseIds: params.horseIds,
       mode: params.mode,
-      placeId: params.placeId ?? initialDefaults.placeId ?? null,
+      placeId: initialDefaults.placeId ?? null,
       at: params.at ?? initialDefaults.at,
       note: '',
     },
@@ -71,7 +71,7 @@ export function useMovementForm(
 
   // Once saved, the movement would conflict with itself until the screen has closed.
   const failure = isLoading || isSuccess ? null : validateGroupMovement(values, horses, { places, now });
-  const actions = useQuickFixes(failure, formik, skipDiscardPrompt);
+  const actions = useQuickFixes(failure, { formik, changeMode, skipDiscardPrompt });
 
   async function confirmSubmit(movement: MovementFormOutput): Promise<boolean> {
     // `failure` can be outdated directly after a quick fix, while the query is still refreshing.
@@ -86,14 +86,19 @@ export function useMovementForm(
       deleteMovements(movementIds).unwrap(),
     );
     const [horseId, ...otherHorseIds] = movement.horseIds;
-    if (!horseId || otherHorseIds.length > 0 || params.isQuickFix) navigation.goBack();
+    if (!horseId || otherHorseIds.length > 0 || params.isPrerequisite) navigation.goBack();
     else navigation.popTo('HorseDetail', { horseId, tab: 'movements' });
   }
 
-  function changeMode(mode: MovementMode): void {
+  function changeMode(mode: MovementMode, placeId?: string | null): void {
     if (mode === values.mode) return;
-    const { placeId = null, reason } = getMovementDefaults(mode, data, openedAt);
-    void formik.setValues({ ...values, mode, placeId, reason });
+    const defaults = getMovementDefaults(mode, data, openedAt);
+    void formik.setValues({
+      ...values,
+      mode,
+      placeId: placeId ?? defaults.placeId ?? null,
+      reason: defaults.reason,
+    });
   }
 
   return {

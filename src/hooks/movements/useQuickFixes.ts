@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FormikContextType } from 'formik';
 
 import type { ButtonAction } from '@/components/Button';
+import type { MovementMode } from '@/models/movements/drafts';
 import type { MovementFormValues } from '@/models/movements/form';
 import { getMovementNoun } from '@/models/movements/movementText';
 import type { GroupViolation } from '@/models/movements/rules';
@@ -9,17 +10,24 @@ import type { Violation } from '@/models/movements/violation';
 import type { MovementType } from '@/models/records';
 import type { StackNavigation } from '@/navigation/routes';
 
+interface QuickFixForm {
+  readonly formik: FormikContextType<MovementFormValues>;
+  /** A null `placeId` selects the default place of `mode`. */
+  readonly changeMode: (mode: MovementMode, placeId: string | null) => void;
+  readonly skipDiscardPrompt: () => void;
+}
+
 /** Returns the buttons that resolve `failure` in the form that records a movement. */
 export function useQuickFixes(
   failure: GroupViolation | null,
-  { values, setValues }: FormikContextType<MovementFormValues>,
-  skipDiscardPrompt: () => void,
+  { formik: { values, setValues }, changeMode, skipDiscardPrompt }: QuickFixForm,
 ): ButtonAction[] {
   const navigation = useNavigation<StackNavigation>();
   if (!failure) return [];
 
   const horseIds = failure.horses.map(({ id }) => id);
   const otherHorseIds = values.horseIds.filter((id) => !horseIds.includes(id));
+  const hasOtherHorses = otherHorseIds.length > 0;
   const onlyHorse = failure.horses.length === 1 ? failure.horses[0] : undefined;
 
   function updateValues(changes: Partial<MovementFormValues>): void {
@@ -28,23 +36,30 @@ export function useQuickFixes(
 
   // The prerequisite gets this form's time, so that this form can still be saved after it.
   function openPrerequisite(mode: MovementType, placeId?: string): void {
-    navigation.push('MovementForm', { horseIds, mode, placeId, at: values.at, isQuickFix: true });
+    navigation.push('MovementForm', { horseIds, mode, placeId, at: values.at, isPrerequisite: true });
   }
 
   function recordEntry(): void {
     if (values.mode === 'exit') openPrerequisite('entry', values.placeId ?? undefined);
-    else if (otherHorseIds.length > 0) openPrerequisite('entry');
-    else updateValues({ mode: 'entry', reason: null });
+    else if (hasOtherHorses) openPrerequisite('entry');
+    else changeMode('entry', values.placeId);
+  }
+
+  function editLastExit(movementId: string): void {
+    if (hasOtherHorses) return navigation.navigate('MovementEdit', { movementId });
+    // The edit takes the place of this form, so only typed text is worth the discard prompt.
+    if (!values.counterpart && !values.note) skipDiscardPrompt();
+    navigation.replace('MovementEdit', { movementId });
+  }
+
+  function createExitFix(placeId: string): ButtonAction {
+    return { label: 'Record exit', icon: 'logout', onPress: () => openPrerequisite('exit', placeId) };
   }
 
   function listLastExitFixes(): ButtonAction[] {
     const movementId = onlyHorse?.latestMovement?.id;
     if (!movementId) return [];
-    const editLastExit = (): void => {
-      if (!values.counterpart && !values.note) skipDiscardPrompt();
-      navigation.replace('MovementEdit', { movementId });
-    };
-    return [{ label: 'Edit last exit', icon: 'pencil-outline', onPress: editLastExit }];
+    return [{ label: 'Edit last exit', icon: 'pencil-outline', onPress: () => editLastExit(movementId) }];
   }
 
   function listFixes(violation: Violation): ButtonAction[] {
@@ -55,12 +70,14 @@ export function useQuickFixes(
           {
             label: 'Move instead',
             icon: 'swap-horizontal',
-            onPress: () => updateValues({ mode: 'move', reason: 'transfer' }),
+            onPress: () => changeMode('move', values.placeId),
           },
         ];
       case 'horse_at_same_place':
         return values.mode === 'entry' ? [createExitFix(violation.placeId)] : [];
       case 'exit_from_other_place':
+        // Changing the place would only pass the violation on to the other horses.
+        if (hasOtherHorses) return [];
         return [
           {
             label: 'Use that place',
@@ -82,7 +99,7 @@ export function useQuickFixes(
           {
             label: `Edit that ${getMovementNoun(violation.movement)}`,
             icon: 'pencil-outline',
-            onPress: () => navigation.push('MovementEdit', { movementId: violation.movement.id }),
+            onPress: () => navigation.navigate('MovementEdit', { movementId: violation.movement.id }),
           },
         ];
       case 'before_birth_date':
@@ -91,7 +108,7 @@ export function useQuickFixes(
           {
             label: 'Edit birth date',
             icon: 'pencil-outline',
-            onPress: () => navigation.push('HorseForm', { horseId: onlyHorse.id }),
+            onPress: () => navigation.navigate('HorseForm', { horseId: onlyHorse.id }),
           },
         ];
       default:
@@ -99,12 +116,8 @@ export function useQuickFixes(
     }
   }
 
-  function createExitFix(placeId: string): ButtonAction {
-    return { label: 'Record exit', icon: 'logout', onPress: () => openPrerequisite('exit', placeId) };
-  }
-
   const fixes = listFixes(failure.violation);
-  if (otherHorseIds.length === 0) return fixes;
+  if (!hasOtherHorses) return fixes;
   const label = `Continue without ${onlyHorse?.name ?? 'them'}`;
   return [...fixes, { label, onPress: () => updateValues({ horseIds: otherHorseIds }) }];
 }

@@ -32,7 +32,7 @@ export function usePlaceActions({ id, name }: Place): PlaceActions {
         { value: 'exit', label: 'Record exit' },
       ],
     });
-    if (mode) navigation.navigate('MovementForm', { horseIds, mode });
+    if (mode) navigation.navigate('MovementForm', { horseIds, mode, isPrerequisite: true });
   }
 
   return {

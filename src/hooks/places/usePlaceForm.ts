@@ -2,28 +2,30 @@ import { placeFormSchema, type PlaceDetails, type PlaceFormValues } from '@/mode
 import type { Place } from '@/models/records';
 import { useSavePlaceMutation } from '@/store/placesApi';
 
+import { useDefaultValues } from '../useDefaultValues';
 import { useFeedback } from '../useFeedback';
 import { useScreenForm, type ScreenForm } from '../useScreenForm';
 
-export function usePlaceForm(
-  place: Place | undefined,
-  onSaved: (placeId: string) => void,
-): ScreenForm<PlaceFormValues> {
+export function usePlaceForm(place: Place | undefined, onSaved: () => void): ScreenForm<PlaceFormValues> {
   const [savePlace] = useSavePlaceMutation();
   const { showSuccess } = useFeedback();
+  const storedValues: PlaceFormValues = {
+    name: place?.name ?? '',
+    type: place?.type ?? 'stable',
+    address: place?.address ?? '',
+    placeCode: place?.placeCode ?? '',
+  };
 
-  return useScreenForm<PlaceFormValues, PlaceDetails>({
-    initialValues: {
-      name: place?.name ?? '',
-      type: place?.type ?? 'stable',
-      address: place?.address ?? '',
-      placeCode: place?.placeCode ?? '',
-    },
+  const form = useScreenForm<PlaceFormValues, PlaceDetails>({
+    initialValues: storedValues,
     schema: placeFormSchema,
     onSubmit: async (details) => {
-      const placeId = await savePlace({ ...details, id: place?.id }).unwrap();
+      await savePlace({ ...details, id: place?.id }).unwrap();
       showSuccess(`${details.name} ${place ? 'saved' : 'added'}`);
-      onSaved(placeId);
+      onSaved();
     },
   });
+  useDefaultValues(form.formProps.formik, storedValues);
+
+  return form;
 }

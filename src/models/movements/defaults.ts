@@ -1,4 +1,4 @@
-import { parseDateString, toDateString, type Timestamp } from '@/utils/dates';
+import { combineDayAndTime, parseDateString, type Timestamp } from '@/utils/dates';
 
 import type { MovementReason, Place } from '../records';
 import { truncateToMinute, type MovementMode } from './drafts';
@@ -13,9 +13,12 @@ export interface MovementFormData {
   readonly horses: Horses;
   readonly places: readonly Place[];
   readonly lastUsedPlaceId: string | null;
+  /** The place that the form was opened for. */
+  readonly requestedPlaceId?: string;
 }
 
 export interface MovementDefaults extends Pick<MovementFormValues, 'reason' | 'counterpart' | 'at'> {
+  /** Undefined when nothing suggests a place. */
   readonly placeId: string | undefined;
 }
 
@@ -37,20 +40,27 @@ export function listSelectablePlaces(mode: MovementMode, { horses, places }: Mov
   return places.filter(({ id, archived }) => !archived && id !== originId);
 }
 
+/** Returns the candidates for the default place, best first. */
+function listPreferredPlaceIds(
+  mode: MovementMode,
+  { horses, requestedPlaceId, lastUsedPlaceId }: MovementFormData,
+): (string | null | undefined)[] {
+  if (mode === 'move') return [requestedPlaceId];
+  const lastPlaceIds = new Set(horses.flatMap(({ latestMovement }) => latestMovement?.placeId ?? []));
+  if (mode === 'exit')
+    return [...listCurrentPlaceIds(horses), requestedPlaceId, ...lastPlaceIds, lastUsedPlaceId];
+  return lastPlaceIds.size > 1 ? [requestedPlaceId] : [requestedPlaceId, ...lastPlaceIds, lastUsedPlaceId];
+}
+
 function getDefaultPlaceId(mode: MovementMode, data: MovementFormData): string | undefined {
   const selectableIds = listSelectablePlaces(mode, data).map(({ id }) => id);
-  const lastPlaceId = getCommonValue(data.horses.map(({ latestMovement }) => latestMovement?.placeId));
-  const preferredIds = {
-    entry: [lastPlaceId, data.lastUsedPlaceId],
-    exit: [...listCurrentPlaceIds(data.horses), lastPlaceId, data.lastUsedPlaceId],
-    move: [],
-  }[mode];
-  return preferredIds.find((id) => id && selectableIds.includes(id)) ?? getCommonValue(selectableIds);
+  const preferredId = listPreferredPlaceIds(mode, data).find((id) => id && selectableIds.includes(id));
+  return preferredId ?? getCommonValue(selectableIds);
 }
 
 function getDefaultTime(horses: Horses, now: Date, reason: MovementReason | null): Timestamp {
   const birthDate = reason === 'birth' && getCommonValue(horses.map((horse) => horse.birthDate));
-  if (birthDate && birthDate < toDateString(now)) return parseDateString(birthDate).toISOString();
+  if (birthDate) return combineDayAndTime(parseDateString(birthDate), now);
   return horses.reduce(
     (at, { latestMovement }) => (latestMovement && latestMovement.at > at ? latestMovement.at : at),
     truncateToMinute(now),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { Divider } from '@/components/Divider';
@@ -8,43 +8,41 @@ import { Text } from '@/components/Text';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { Column } from '@/components/layout/Column';
+import { useDefaultValues } from '@/hooks/useDefaultValues';
 import { useNow } from '@/hooks/useNow';
 import type { HorseFormValues } from '@/models/horseForm';
-import { MOVEMENT_REASON_LABELS } from '@/models/labels';
 import { listReasons } from '@/models/movements/reasons';
 import { getMaxMovementTime } from '@/models/movements/rules';
-import type { MovementReason } from '@/models/records';
 import { useListPlacesQuery } from '@/store/placesApi';
 import { createThemedStyles } from '@/theme';
-import { parseDateString, toDateString } from '@/utils/dates';
 
 import { CounterpartField } from '../movements/CounterpartField';
-import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
+import { createPlaceOption, createReasonOption } from '../movements/movementOptions';
 
 const NO_ENTRY_OPTION = { value: null, label: 'Not now' };
-const REASON_OPTIONS = listReasons('entry').map((value) => ({ value, label: MOVEMENT_REASON_LABELS[value] }));
+const REASON_OPTIONS = listReasons('entry').map(createReasonOption);
 
 /** The part of the new-horse form that records where the horse already is. */
 export function FirstEntryFields(): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const now = useNow();
-  const { values, setFieldValue } = useFormikContext<HorseFormValues>();
+  const formik = useFormikContext<HorseFormValues>();
+  const { values, setFieldValue } = formik;
+  const [hasOpenedPlaceForm, setHasOpenedPlaceForm] = useState(false);
   const { data: places = [] } = useListPlacesQuery();
-  const placeOptions = places
-    .filter((place) => !place.archived)
-    .map(({ id, name, type }) => ({ value: id, label: name, icon: PLACE_TYPE_ICONS[type].icon }));
+  const placeOptions = places.filter((place) => !place.archived).map(createPlaceOption);
+  // "Add a place" is offered only while there is none, so the first option is the added place.
+  useDefaultValues(formik, { placeId: hasOpenedPlaceForm ? placeOptions[0]?.value : undefined });
+
+  function openPlaceForm(): void {
+    setHasOpenedPlaceForm(true);
+    navigation.navigate('PlaceForm');
+  }
 
   function handlePlaceChange(placeId: string | null): void {
     // An error in the hidden Origin field would block saving with no visible cause.
     if (!placeId) void setFieldValue('counterpart', '');
-  }
-
-  function handleReasonChange(reason: MovementReason): void {
-    const { birthDate, at } = values;
-    if (reason === 'birth' && birthDate && birthDate !== toDateString(new Date(at))) {
-      void setFieldValue('at', parseDateString(birthDate).toISOString());
-    }
   }
 
   return (
@@ -64,14 +62,21 @@ export function FirstEntryFields(): ReactElement {
         options={[NO_ENTRY_OPTION, ...placeOptions]}
         onChange={handlePlaceChange}
       >
-        {placeOptions.length === 0 && (
-          <Chip label="Add a place" icon="plus" onPress={() => navigation.navigate('PlaceForm')} />
-        )}
+        {placeOptions.length === 0 && <Chip label="Add a place" icon="plus" onPress={openPlaceForm} />}
       </ChipsField>
       {values.placeId ? (
         <>
-          <ChipsField name="reason" label="Reason" options={REASON_OPTIONS} onChange={handleReasonChange} />
-          <DateTimeField name="at" label="Here since" maximumDate={getMaxMovementTime(now)} />
+          <ChipsField name="reason" label="Reason" options={REASON_OPTIONS} />
+          <DateTimeField
+            name="at"
+            label="Here since"
+            hint={
+              values.reason === 'birth' && values.birthDate
+                ? 'The day follows the birth date above.'
+                : undefined
+            }
+            maximumDate={getMaxMovementTime(now)}
+          />
           <CounterpartField type="entry" />
         </>
       ) : null}

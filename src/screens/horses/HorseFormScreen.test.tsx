@@ -1,16 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listHorses } from '@/storage/repositories/horses';
+import { buildHorse } from '@/test/builders';
+import { BARN, BIJOU } from '@/test/movementBuilders';
 import { fillField, flushUpdates, pickDateTime, pressButton, renderApp } from '@/test/renderApp';
-import type { RecordSet } from '@/test/testDatabase';
-import { barn, eclair, yardRecords } from '@/test/yardRecords';
+import { insertRecords, type RecordSet } from '@/test/testDatabase';
+import { YARD_RECORDS } from '@/test/yardRecords';
 
 async function fillRequiredFields(name: string) {
   await fillField('Name', name);
   await pressButton('Female', 'radio');
 }
 
-async function startNewHorse(name: string, records: RecordSet = { place: [barn] }) {
+async function startNewHorse(name: string, records: RecordSet = { place: [BARN] }) {
   const device = await renderApp(records);
   await pressButton('Add a horse');
   await fillRequiredFields(name);
@@ -24,7 +26,7 @@ async function fillFirstEntry() {
 }
 
 async function openDeleteDialog() {
-  await renderApp(yardRecords);
+  await renderApp(YARD_RECORDS);
   await pressButton(/^Bijou/);
   await pressButton('Edit horse');
   await pressButton('Delete horse');
@@ -40,20 +42,32 @@ describe('horse form', () => {
     expect(screen.getByText('Main Barn since 14 May 2019')).toBeOnTheScreen();
   });
 
-  it('reuses the first entry, and no detail of the horse, after "Save and add another"', async () => {
+  it('keeps the place and the time of the first entry after "Save and add another"', async () => {
     const { database } = await startNewHorse('Isis');
     await fillField('Colour', 'Bay');
     await fillFirstEntry();
 
     await pressButton('Save and add another');
     await fillRequiredFields('Noisette');
+    await pressButton('Boarding', 'radio');
     await pressButton('Save');
 
-    const expectedStay = { currentPlaceId: barn.id, lastMovementAt: expect.stringContaining('2019-05-14') };
+    const expectedStay = { currentPlaceId: BARN.id, lastMovementAt: expect.stringContaining('2019-05-14') };
     expect(await database.read(listHorses)).toMatchObject([
       { name: 'Isis', colour: 'Bay', ...expectedStay },
       { name: 'Noisette', colour: null, ...expectedStay },
     ]);
+  });
+
+  it('does not reuse the reason of the previous horse', async () => {
+    await startNewHorse('Isis');
+    await fillFirstEntry();
+    await pressButton('Save and add another');
+    await fillRequiredFields('Noisette');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert', { name: 'Choose a reason.' })).toBeOnTheScreen();
   });
 
   it('ignores a second tap on "Save and add another"', async () => {
@@ -87,8 +101,41 @@ describe('horse form', () => {
     expect(screen.getByRole('button', { name: 'Date: 20 Apr 2026' })).toBeOnTheScreen();
   });
 
+  it('dates a birth entry on a birth date that is set afterwards', async () => {
+    await startNewHorse('Isis');
+    await pressButton('Main Barn', 'radio');
+    await pressButton('Birth', 'radio');
+
+    await pickDateTime(/^Birth date/, '2026-04-20T12:00');
+
+    expect(screen.getByRole('button', { name: 'Date: 20 Apr 2026' })).toBeOnTheScreen();
+  });
+
+  it('selects a place that is added from the form', async () => {
+    await startNewHorse('Isis', {});
+
+    await pressButton('Add a place');
+    await fillField('Name', 'Home Yard');
+    await pressButton('Save place');
+
+    expect(screen.getByRole('radio', { name: 'Home Yard' })).toBeChecked();
+  });
+
+  it('keeps a change to another field that syncs in during an edit', async () => {
+    const { database } = await renderApp({ horse: [BIJOU] });
+    await pressButton(/^Bijou/);
+    await pressButton('Edit horse');
+    await fillField('Name', 'Bijou II');
+    await act(() => insertRecords(database, { horse: [{ ...BIJOU, colour: 'Bay' }] }));
+    await flushUpdates();
+
+    await pressButton('Save');
+
+    expect(await database.read(listHorses)).toMatchObject([{ name: 'Bijou II', colour: 'Bay' }]);
+  });
+
   it('names the horse that already has the microchip', async () => {
-    await startNewHorse('Isis', { horse: [eclair] });
+    await startNewHorse('Isis', { horse: [buildHorse({ microchip: '250259806114372' })] });
 
     await fillField('Microchip', '250 259 806 114 372');
     await pressButton('Save');

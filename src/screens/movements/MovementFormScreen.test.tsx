@@ -131,6 +131,36 @@ describe('quick fixes', () => {
     expect(screen.getByText('Today, 09:41 · Sale')).toBeOnTheScreen();
   });
 
+  it('prefills the return when the move of a horse on loan becomes an entry', async () => {
+    await openHorseDetail(absentHistory);
+    await pressButton('Move');
+
+    await pressButton('Record entry');
+
+    expect(screen.getByRole('radio', { name: 'Loan' })).toBeChecked();
+  });
+
+  it('keeps a group form while the last exit of one horse is edited', async () => {
+    await openHorseDetail([...absentHistory, ...buildHistory(BIJOU, buildEntry(BARN))]);
+    await pressButton('Record exit');
+    await addHorseToForm(/^Bijou/);
+
+    await pressButton('Edit last exit');
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: /^Horses: 2 horses/ })).toBeOnTheScreen();
+  });
+
+  it('offers no other place to an exit of horses from different places', async () => {
+    await openHorseDetail([...presentHistory, ...buildHistory(BIJOU, buildEntry(MEADOW))]);
+    await pressButton('Record exit');
+
+    await addHorseToForm(/^Bijou/);
+
+    expect(screen.getByRole('button', { name: /^Continue without/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Use that place' })).toBeNull();
+  });
+
   it('marks a horse that died while away as deceased', async () => {
     await openHorseDetail(absentHistory);
     await pressButton('Record exit');

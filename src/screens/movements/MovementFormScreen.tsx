@@ -27,7 +27,9 @@ export function MovementFormScreen({ route }: ScreenProps<'MovementForm'>): Reac
   });
   return (
     <ScreenQueryBoundary query={query}>
-      {(data) => <NewMovementForm params={route.params} data={data} />}
+      {(data) => (
+        <NewMovementForm params={route.params} data={{ ...data, requestedPlaceId: route.params.placeId }} />
+      )}
     </ScreenQueryBoundary>
   );
 }
@@ -41,7 +43,7 @@ function NewMovementForm({ params, data }: Props): ReactElement {
       form={form}
       title={`Record ${form.formProps.formik.values.mode}`}
       modeField={
-        !params.isQuickFix && (
+        !params.isPrerequisite && (
           <SegmentedField
             name="mode"
             label="Type"

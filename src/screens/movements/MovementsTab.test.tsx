@@ -36,6 +36,15 @@ describe('editing a movement', () => {
     expect(screen.getByText('Choose 2 Jan 2027, 09:00 or earlier.')).toBeOnTheScreen();
   });
 
+  it('says which date to keep when an exit becomes a death', async () => {
+    await openHorseDetail(stay);
+    await pressButton(/^Left Main Barn/);
+
+    await selectOption('Death');
+
+    expect(screen.getByText(/keep the day it left/)).toBeOnTheScreen();
+  });
+
   it('warns before changing a record older than 30 days', async () => {
     await openHorseDetail(buildHistory(ECLAIR, buildEntry(BARN, { at: '2026-12-09T08:00:00.000Z' })));
     await pressButton(/^Entered Main Barn/);

@@ -1,17 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp } from '@/test/renderApp';
-import { meadow, yardRecords } from '@/test/yardRecords';
+import { BARN, buildEntry, buildHistory, ECLAIR, MEADOW } from '@/test/movementBuilders';
+import { flushUpdates, openTab, pressButton, renderApp } from '@/test/renderApp';
+import { insertRecords } from '@/test/testDatabase';
+import { YARD_RECORDS } from '@/test/yardRecords';
 
-async function openPlace(name: RegExp) {
-  await renderApp(yardRecords);
+async function openPlace(name: RegExp, records = YARD_RECORDS) {
+  const device = await renderApp(records);
   await openTab('Places');
   await pressButton(name);
+  return device;
 }
 
-async function openPlaceForm(name: RegExp) {
-  await openPlace(name);
+async function openPlaceForm(name: RegExp, records = YARD_RECORDS) {
+  const device = await openPlace(name, records);
   await pressButton('Edit place');
+  return device;
 }
 
 describe('Place detail', () => {
@@ -60,6 +64,19 @@ describe('Place detail', () => {
   );
 });
 
+describe('editing a place', () => {
+  it('closes without a question after a change that only sync made', async () => {
+    const { database } = await openPlaceForm(/River Meadow/);
+    await act(() => insertRecords(database, { place: [{ ...MEADOW, name: 'Low Meadow' }] }));
+    await flushUpdates();
+    await screen.findByDisplayValue('Low Meadow');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Record entry at Low Meadow' })).toBeOnTheScreen();
+  });
+});
+
 describe('archiving and deleting a place', () => {
   it('moves an archived place to the archived list', async () => {
     await openPlaceForm(/River Meadow/);
@@ -80,8 +97,18 @@ describe('archiving and deleting a place', () => {
     expect(screen.getByRole('button', { name: 'Save move' })).toBeOnTheScreen();
   });
 
+  it('returns to the place form after its only horse is moved', async () => {
+    await openPlaceForm(/Main Barn/, { ...YARD_RECORDS, movement: buildHistory(ECLAIR, buildEntry(BARN)) });
+    await pressButton(/Archive place/);
+
+    await pressButton('Move 1 horse');
+    await pressButton('Save move');
+
+    expect(screen.getByRole('heading', { name: 'Edit place' })).toBeOnTheScreen();
+  });
+
   it('restores an archived place', async () => {
-    await renderApp({ place: [{ ...meadow, archived: true }] });
+    await renderApp({ place: [{ ...MEADOW, archived: true }] });
     await openTab('Places');
     await pressButton('Archived places (1)');
     await pressButton(/River Meadow/);

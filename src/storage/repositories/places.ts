@@ -24,14 +24,12 @@ export interface PlaceInput extends PlaceDetails {
   readonly id?: string;
 }
 
-/** Returns the place's id. */
 export async function savePlace(
   transaction: Transaction,
   { id = transaction.createId(), ...details }: PlaceInput,
-): Promise<string> {
+): Promise<void> {
   const archived = (await getPlace(transaction, id))?.archived ?? false;
   await saveRecords(transaction, 'place', [{ ...details, id, archived, deleted: false }]);
-  return id;
 }
 
 export async function getPlaceUsage(reader: SqlReader, placeId: string): Promise<PlaceUsage> {

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 /** When a default changes, updates its field unless the keeper has edited it. An undefined default is ignored. */
 export function useDefaultValues<Values extends object>(
-  { values, setValues, isSubmitting }: FormikContextType<Values>,
+  { values, dirty, isSubmitting, setValues, resetForm }: FormikContextType<Values>,
   defaults: Partial<Values>,
 ): void {
   const appliedDefaultsRef = useRef(defaults);
@@ -18,6 +18,11 @@ export function useDefaultValues<Values extends object>(
       const isOutdated = defaults[field] !== undefined && defaults[field] !== values[field];
       if (isOutdated && !isEdited) changes[field] = defaults[field];
     }
-    if (Object.keys(changes).length > 0) void setValues({ ...values, ...changes });
-  }, [defaults, values, setValues, isSubmitting]);
+    if (Object.keys(changes).length === 0) return;
+
+    const nextValues = { ...values, ...changes };
+    // Resetting keeps an unedited form pristine, so that it closes without the discard prompt.
+    if (dirty) void setValues(nextValues);
+    else resetForm({ values: nextValues });
+  }, [defaults, values, dirty, isSubmitting, setValues, resetForm]);
 }
