@@ -9,12 +9,12 @@ export interface PlaceGroup<Row> {
 }
 
 /** Rows of one horse keep their order. */
-export function sortByHorseName<Row extends HorseIdentity>(rows: readonly Row[]): Row[] {
+export function sortByHorseName<Row extends Pick<HorseIdentity, 'horseName'>>(rows: readonly Row[]): Row[] {
   return sortByText(rows, (row) => row.horseName);
 }
 
 /** Keeps the date order of `rows` and sorts those that share a date, such as a group's move, by name. */
-export function sortTiesByHorseName<Row extends HorseIdentity>(
+export function sortTiesByHorseName<Row extends Pick<HorseIdentity, 'horseName'>>(
   rows: readonly Row[],
   getDate: (row: Row) => string,
 ): Row[] {

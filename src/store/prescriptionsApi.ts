@@ -1,10 +1,9 @@
+import { deletePrescription, savePrescription } from '@/storage/repositories/prescriptionRecording';
 import {
-  deletePrescription,
   getPrescription,
   listCareActOptions,
   listPrescriptionOptions,
   listPrescriptions,
-  savePrescription,
 } from '@/storage/repositories/prescriptions';
 
 import { createReadFn, createWriteFn, databaseApi } from './databaseApi';

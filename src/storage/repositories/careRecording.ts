@@ -9,7 +9,7 @@ import { getCareAct } from './careActs';
 import { getNotificationPrefs } from './notificationPrefs';
 import { completePlannedAct } from './plannedActStatus';
 import { savePlannedAct } from './plannedActs';
-import { addPrescriptionHorses, requireVisibleHorseIds, savePrescription } from './prescriptions';
+import { addPrescriptionHorses, requireVisibleHorseIds, savePrescription } from './prescriptionRecording';
 
 export interface CareInput extends Omit<CareFormOutput, 'acceptedActIds'> {
   /** The act to edit. Absent for new acts. */

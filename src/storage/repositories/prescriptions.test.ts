@@ -3,13 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { buildCareAct, buildHorse, buildPrescription } from '@/test/builders';
 import { createTestDatabase, type RecordSet } from '@/test/testDatabase';
 
+import { savePrescription, type PrescriptionInput } from './prescriptionRecording';
 import {
   getPrescription,
   listCareActOptions,
   listPrescriptionOptions,
   listPrescriptions,
-  savePrescription,
-  type PrescriptionInput,
 } from './prescriptions';
 
 const bijou = buildHorse({ name: 'Bijou' });
@@ -91,6 +90,35 @@ describe('listPrescriptions', () => {
     });
 
     expect(await database.read((reader) => listPrescriptions(reader, eden.id))).toHaveLength(1);
+  });
+});
+
+describe('care acts of one day', () => {
+  const records = {
+    ...LINKED_RECORDS,
+    horse: [
+      { ...bijou, name: 'Hermès' },
+      { ...eden, name: 'Éclair' },
+    ],
+  };
+  const expectedActs = [{ horseName: 'Éclair' }, { horseName: 'Hermès' }];
+
+  it('are listed on a prescription by horse name, ignoring accents', async () => {
+    const database = await createDatabase(records);
+
+    const prescription = await database.read((reader) => getPrescription(reader, shared.id));
+
+    expect(prescription?.careActs).toMatchObject(expectedActs);
+  });
+
+  it('are offered by horse name, ignoring accents', async () => {
+    const database = await createDatabase(records);
+
+    const options = await database.read((reader) =>
+      listCareActOptions(reader, { horseIds, selectedIds: [] }),
+    );
+
+    expect(options).toMatchObject(expectedActs);
   });
 });
 
