@@ -1,17 +1,19 @@
-import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
+import { isOverdue, type PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { getElapsedCutoff, getFireAt, getReminderId } from '@/models/planner/reminder';
 import { formatHorseNames, formatReminderTitle } from '@/selectors/plannedActText';
 import type { LocalNotification, NotificationService } from '@/services/notifications';
 import type { Database, Transaction } from '@/storage/database';
-import { markRemindersFired } from '@/storage/repositories/elapsedReminders';
+import { markRemindersFired, recordReminderIfElapsed } from '@/storage/repositories/elapsedReminders';
 import { getNotificationPrefs } from '@/storage/repositories/notificationPrefs';
 import { addNotification } from '@/storage/repositories/notifications';
 import {
-  ensureFirstReconciledAt,
   findOpenActs,
+  getReminderState,
   listActsWithElapsedReminder,
   listActsWithLateReminder,
   listActsWithUpcomingReminder,
+  saveReminderState,
+  type ReminderState,
 } from '@/storage/repositories/reminders';
 import { indexById } from '@/utils/collections';
 import type { Timestamp } from '@/utils/dates';
@@ -24,7 +26,8 @@ interface ReminderPlan {
   readonly expected: readonly LocalNotification[];
   /** Elapsed reminders that the system has yet to fire: an inexact Android alarm can be an hour late. */
   readonly delayedIds: readonly string[];
-  readonly nextFireAt: Timestamp | undefined;
+  /** The reminders that are next to fire, whether or not they can be delivered. */
+  readonly upcoming: readonly LocalNotification[];
 }
 
 /**
@@ -41,26 +44,44 @@ export async function reconcileReminders(
   // Read before the transaction's time is taken, so a reminder that has just fired counts as elapsed.
   const scheduled = await notifications.listScheduled();
   const plan = await database.write(async (transaction) => {
-    await recordElapsedReminders(transaction);
-    return buildPlan(transaction, scheduled, hasPermission);
+    const state = await getReminderState(transaction);
+    await recordElapsedReminders(transaction, state);
+    const nextPlan = await buildPlan(transaction, scheduled, hasPermission);
+    await saveReminderState(transaction, { ...state, upcomingIds: nextPlan.upcoming.map(({ id }) => id) });
+    return nextPlan;
   });
   const obsolete = listObsoleteReminders(scheduled, plan);
   const unscheduled = shouldRescheduleAll ? plan.expected : listChangedReminders(scheduled, plan);
   // One rejected notification must not block the others; the next reconciliation retries it.
   await Promise.allSettled(obsolete.map(({ id }) => notifications.cancel(id)));
   await Promise.allSettled(unscheduled.map((reminder) => notifications.schedule(reminder)));
-  return plan.nextFireAt;
+  return plan.upcoming[0]?.fireAt;
 }
 
 /** No listener runs while the app is closed, so the centre's rows are derived from reminder times. */
-async function recordElapsedReminders(transaction: Transaction): Promise<void> {
-  const firstReconciledAt = await ensureFirstReconciledAt(transaction);
-  const acts = await listActsWithElapsedReminder(transaction, transaction.now);
-  await markRemindersFired(transaction, acts);
+async function recordElapsedReminders(transaction: Transaction, state: ReminderState): Promise<void> {
+  const firedActs: PlannedActWithHorses[] = [];
+  for (const act of await listActsWithElapsedReminder(transaction, transaction.now)) {
+    if (wasPulledLate(act, state, transaction.now)) {
+      await recordReminderIfElapsed(transaction, act, { needsDelivery: true });
+    } else {
+      firedActs.push(act);
+    }
+  }
+  await markRemindersFired(transaction, firedActs);
   // A new device lists no reminder for the acts that were already overdue when it signed in.
-  for (const act of acts.filter(({ dueAt }) => dueAt >= firstReconciledAt)) {
+  for (const act of firedActs.filter(({ dueAt }) => dueAt >= state.firstReconciledAt)) {
     await addReminderToCentre(transaction, buildReminder(act, getFireAt(act)));
   }
+}
+
+/** Returns whether `act` is still ahead and was edited since sign-in, too late for its reminder to be scheduled. */
+function wasPulledLate(act: PlannedActWithHorses, state: ReminderState, now: Date): boolean {
+  return (
+    !isOverdue(act, now) &&
+    act.updatedAt >= state.firstReconciledAt &&
+    !state.upcomingIds.includes(getReminderId(act))
+  );
 }
 
 async function buildPlan(
@@ -75,7 +96,7 @@ async function buildPlan(
   return {
     expected: canDeliver ? [...late, ...upcoming] : [],
     delayedIds: canDeliver ? await listDelayedIds(transaction, scheduled) : [],
-    nextFireAt: upcoming[0]?.fireAt,
+    upcoming,
   };
 }
 

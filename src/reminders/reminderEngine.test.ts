@@ -21,9 +21,9 @@ async function listScheduledTimes() {
   return (await device.services.notifications.listScheduled()).map(({ fireAt }) => fireAt);
 }
 
-async function removeOffsetOnOtherDevice() {
+async function setOffsetOnOtherDevice(remindMinutes: number) {
   const { database, account } = await signInTestDevice(createTestDevice(device.server));
-  await database.write((transaction) => savePlannedAct(transaction, { ...act, remindMinutes: 0 }));
+  await database.write((transaction) => savePlannedAct(transaction, { ...act, remindMinutes }));
   await account.sync.syncNow();
 }
 
@@ -77,7 +77,7 @@ describe('reminders of a signed-in account', () => {
   });
 
   it('are rescheduled when a push message announces an edit', async () => {
-    await removeOffsetOnOtherDevice();
+    await setOffsetOnOtherDevice(0);
 
     device.services.push.emitMessage();
     await flushTasks();
@@ -85,8 +85,27 @@ describe('reminders of a signed-in account', () => {
     expect(await listScheduledTimes()).toEqual([act.dueAt]);
   });
 
+  it('fire at once when another device moves their time into the past', async () => {
+    await setOffsetOnOtherDevice(1440);
+
+    device.services.push.emitMessage();
+    await flushTasks();
+
+    expect(device.services.notifications.deliveredNotifications).toMatchObject([{ plannedActId: act.id }]);
+  });
+
+  it('do not fire again when another device saves their act afterwards', async () => {
+    vi.setSystemTime(FIRE_AT);
+    device.services.notifications.deliverDue();
+    await setOffsetOnOtherDevice(act.remindMinutes);
+
+    await device.account.runBackgroundWork();
+
+    expect(device.services.notifications.deliveredNotifications).toHaveLength(1);
+  });
+
   it('are rescheduled before the background work resolves', async () => {
-    await removeOffsetOnOtherDevice();
+    await setOffsetOnOtherDevice(0);
 
     await device.account.runBackgroundWork();
 

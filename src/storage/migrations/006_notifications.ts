@@ -31,6 +31,7 @@ export const notificationsMigration = `
 
   CREATE TABLE reminder_state (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    firstReconciledAt TEXT NOT NULL
+    firstReconciledAt TEXT NOT NULL,
+    upcomingIds TEXT NOT NULL
   );
 `;

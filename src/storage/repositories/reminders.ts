@@ -50,13 +50,26 @@ export function findOpenActs(reader: SqlReader, ids: readonly string[]): Promise
   return selectOpenActs(reader, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
 }
 
-/** Returns when this device first reconciled reminders, which the first call sets to now. */
-export async function ensureFirstReconciledAt(transaction: Transaction): Promise<Timestamp> {
-  const state = await transaction.getFirst<{ firstReconciledAt: Timestamp }>(
-    'SELECT firstReconciledAt FROM reminder_state',
+export interface ReminderState {
+  readonly firstReconciledAt: Timestamp;
+  /** The reminders that were next to fire at the latest reconciliation. */
+  readonly upcomingIds: readonly string[];
+}
+
+/** Before the first reconciliation, returns a state that starts at the transaction's time. */
+export async function getReminderState(transaction: Transaction): Promise<ReminderState> {
+  const row = await transaction.getFirst<Record<keyof ReminderState, string>>(
+    'SELECT firstReconciledAt, upcomingIds FROM reminder_state',
   );
-  if (state) return state.firstReconciledAt;
-  const now = transaction.now.toISOString();
-  await transaction.run(null, 'INSERT INTO reminder_state (id, firstReconciledAt) VALUES (1, ?)', [now]);
-  return now;
+  if (!row) return { firstReconciledAt: transaction.now.toISOString(), upcomingIds: [] };
+  return { ...row, upcomingIds: JSON.parse(row.upcomingIds) };
+}
+
+export async function saveReminderState(transaction: Transaction, state: ReminderState): Promise<void> {
+  await transaction.run(
+    null,
+    `INSERT INTO reminder_state (id, firstReconciledAt, upcomingIds) VALUES (1, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET upcomingIds = excluded.upcomingIds`,
+    [state.firstReconciledAt, JSON.stringify(state.upcomingIds)],
+  );
 }
