@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { toDateString } from '@/utils/dates';
 
 import type { CareActWithLinks, Treatment } from './careAct';
-import { parseWholeNumber } from '../wholeNumber';
 import { pageKeysSchema } from '../prescription';
 import { CARE_KINDS, type CareKind } from '../records';
 import { horseIdsSchema, noteSchema, optionalTextSchema, pastDateSchema } from '../validation';
+import { parseWholeNumber } from '../wholeNumber';
 
 // The server enforces the same limits.
 const WITHDRAWAL_DAYS_RANGE = { min: 0, max: 9999 };

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ButtonAction } from '@/components/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useRowLimit } from '@/hooks/useRowLimit';
 import { useNow } from '@/hooks/useNow';
+import { useRowLimit } from '@/hooks/useRowLimit';
 import type { HorseWithStatus } from '@/models/horse';
 import { formatRepeat } from '@/models/planner/recurrence';
 import { buildHistorySections, buildOpenSections } from '@/selectors/plannerSections';
