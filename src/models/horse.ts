@@ -1,5 +1,6 @@
 import type { Timestamp } from '@/utils/dates';
 
+import type { NextAct } from './planner/plannedAct';
 import type { Horse } from './records';
 
 /** What a horse's latest movement says about it. Derived on reading and never synced. */
@@ -14,13 +15,11 @@ export interface HorseStatus {
 export type HorseWithStatus = Horse & HorseStatus;
 
 /** What lists and pickers need of a horse. */
-export type HorseSummary = Pick<
-  Horse,
-  'id' | 'name' | 'idNumber' | 'microchip' | 'birthDate' | 'colour' | 'photoKey'
-> &
+export type HorseSummary = Pick<Horse, 'id' | 'name' | 'idNumber' | 'microchip' | 'colour' | 'photoKey'> &
   HorseStatus & {
     /** `foldText(name)`, for sorting and searching. */
     readonly foldedName: string;
+    readonly nextAct: NextAct | null;
   };
 
 /** The records that are hidden when a horse is deleted. Those shared with another horse stay. */

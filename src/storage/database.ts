@@ -6,6 +6,9 @@ import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 import { applyMigrations } from './migrations';
 import { withTransaction } from './withTransaction';
 
+// Storing one pulled page of a large account changes more than SQLite's default of 2,000 KiB.
+const PAGE_CACHE_KIB = 16_384;
+
 export const CHANGE_TOPICS = [
   ...ENTITIES,
   'localEdit',
@@ -58,7 +61,8 @@ export async function openDatabase(
 ): Promise<Database> {
   try {
     await connection.execAsync(
-      'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;',
+      `PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;
+       PRAGMA cache_size = -${PAGE_CACHE_KIB};`,
     );
     await applyMigrations(connection);
   } catch (error) {

@@ -18,7 +18,10 @@ export const {
   useDeleteHorseMutation,
 } = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    listHorses: build.query({ queryFn: createReadFn(listHorses), providesTags: REGISTER_TAGS }),
+    listHorses: build.query({
+      queryFn: createReadFn(listHorses),
+      providesTags: [...REGISTER_TAGS, 'plannedAct'],
+    }),
     getHorse: build.query({ queryFn: createReadFn(getHorse), providesTags: REGISTER_TAGS }),
     findHorseWithSameMicrochip: build.query({
       queryFn: createReadFn(findHorseWithSameMicrochip),

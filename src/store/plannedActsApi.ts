@@ -5,7 +5,6 @@ import {
 } from '@/storage/repositories/plannedActStatus';
 import {
   deletePlannedAct,
-  getNextPlannedActs,
   getPlannedAct,
   hasPlannedActs,
   listCalendarActs,
@@ -22,7 +21,6 @@ const providesTags = ['plannedAct', ...REGISTER_TAGS] as const;
 
 export const {
   useGetPlannedActQuery,
-  useGetNextPlannedActsQuery,
   useListOpenPlannedActsQuery,
   useListOpenHealthActsQuery,
   useListFinishedPlannedActsQuery,
@@ -37,7 +35,6 @@ export const {
 } = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getPlannedAct: build.query({ queryFn: createReadFn(getPlannedAct), providesTags }),
-    getNextPlannedActs: build.query({ queryFn: createReadFn(getNextPlannedActs), providesTags }),
     listOpenPlannedActs: build.query({ queryFn: createReadFn(listOpenPlannedActs), providesTags }),
     listOpenHealthActs: build.query({ queryFn: createReadFn(listOpenHealthActs), providesTags }),
     listFinishedPlannedActs: build.query({ queryFn: createReadFn(listFinishedPlannedActs), providesTags }),

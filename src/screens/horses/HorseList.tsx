@@ -9,7 +9,6 @@ import { GroupedRow } from '@/components/list/GroupedRow';
 import { useHorseList } from '@/hooks/horses/useHorseList';
 import { useNow } from '@/hooks/useNow';
 import type { HorseSummary } from '@/models/horse';
-import type { NextAct } from '@/models/planner/plannedAct';
 import type { Place } from '@/models/records';
 import { findMicrochipDuplicates } from '@/selectors/duplicateMicrochips';
 import { useListConflictedHorseIdsQuery } from '@/store/movementsApi';
@@ -25,10 +24,9 @@ const RENDER_WINDOW_PROPS = { initialNumToRender: 8, maxToRenderPerBatch: 8, win
 type Props = {
   readonly horses: readonly HorseSummary[];
   readonly places: readonly Place[];
-  readonly nextActsByHorseId: Readonly<Record<string, NextAct>>;
 };
 
-export function HorseList({ horses, places, nextActsByHorseId }: Props): ReactElement {
+export function HorseList({ horses, places }: Props): ReactElement {
   const styles = useStyles();
   const scrollProps = useScrollProps();
   const now = useNow();
@@ -78,7 +76,7 @@ export function HorseList({ horses, places, nextActsByHorseId }: Props): ReactEl
             <HorseListItem
               horse={horse}
               placeName={places.find(({ id }) => id === horse.currentPlaceId)?.name}
-              nextAct={nextActsByHorseId[horse.id]}
+              nextAct={horse.nextAct ?? undefined}
               now={now}
               needsReview={flaggedHorseIds.has(horse.id)}
             />

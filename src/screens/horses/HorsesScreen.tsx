@@ -5,7 +5,6 @@ import { IconButton } from '@/components/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useListHorsesQuery } from '@/store/horsesApi';
 import { useListPlacesQuery } from '@/store/placesApi';
-import { useGetNextPlannedActsQuery } from '@/store/plannedActsApi';
 import { combineQueries } from '@/store/queryResult';
 
 import { HorseList } from './HorseList';
@@ -17,7 +16,6 @@ export function HorsesScreen(): ReactElement {
   const query = combineQueries({
     horses: useListHorsesQuery(),
     places: useListPlacesQuery(),
-    nextActsByHorseId: useGetNextPlannedActsQuery(),
   });
   const addAction = {
     label: 'Add a horse',

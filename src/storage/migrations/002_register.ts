@@ -1,3 +1,5 @@
+const RESET_CHECKS = 'UPDATE history_checks SET hasConflict = NULL WHERE hasConflict IS NOT NULL';
+
 export const registerMigration = `
   CREATE TABLE places (
     id TEXT PRIMARY KEY,
@@ -24,7 +26,7 @@ export const registerMigration = `
     updatedAt TEXT NOT NULL,
     deleted INTEGER NOT NULL
   );
-  CREATE INDEX horses_by_microchip ON horses (microchip) WHERE deleted = 0;
+  CREATE INDEX horses_by_microchip ON horses (microchip) WHERE microchip IS NOT NULL;
 
   CREATE TABLE movements (
     id TEXT PRIMARY KEY,
@@ -40,8 +42,9 @@ export const registerMigration = `
     updatedAt TEXT NOT NULL,
     deleted INTEGER NOT NULL
   );
-  CREATE INDEX movements_by_horse ON movements (horseId, at, sequenceNumber, id) WHERE deleted = 0;
-  CREATE INDEX movements_by_place ON movements (placeId, at, sequenceNumber, id) WHERE deleted = 0;
+  -- The last column of these two lets visible_movements check a movement without reading its row.
+  CREATE INDEX movements_by_horse ON movements (horseId, at, sequenceNumber, id, placeId) WHERE deleted = 0;
+  CREATE INDEX movements_by_place ON movements (placeId, at, sequenceNumber, id, horseId) WHERE deleted = 0;
   CREATE INDEX movements_by_transfer ON movements (transferId) WHERE transferId IS NOT NULL;
   CREATE INDEX movements_with_counterpart ON movements (at) WHERE deleted = 0 AND counterpart IS NOT NULL;
 
@@ -77,20 +80,23 @@ export const registerMigration = `
   WHERE places.deleted = 0
     OR EXISTS (SELECT 1 FROM visible_movements WHERE visible_movements.placeId = places.id);
 
-  -- The result of checking a horse's whole history for conflicts. The triggers delete a result
-  -- whenever its input changes, so a row is either current or absent.
+  -- The result of checking a horse's whole history for conflicts. The triggers reset a result
+  -- whenever its input changes, so hasConflict is either current or NULL.
   CREATE TABLE history_checks (
     horseId TEXT PRIMARY KEY,
-    hasConflict INTEGER NOT NULL
+    hasConflict INTEGER
   ) WITHOUT ROWID;
+  CREATE INDEX history_checks_by_result ON history_checks (hasConflict);
+  CREATE TRIGGER horse_inserted AFTER INSERT ON horses BEGIN
+    INSERT INTO history_checks (horseId) VALUES (NEW.id);
+  END;
   CREATE TRIGGER movement_inserted AFTER INSERT ON movements BEGIN
-    DELETE FROM history_checks WHERE horseId = NEW.horseId;
+    ${RESET_CHECKS} AND horseId = NEW.horseId;
   END;
   CREATE TRIGGER movement_updated AFTER UPDATE ON movements BEGIN
-    DELETE FROM history_checks WHERE horseId IN (OLD.horseId, NEW.horseId);
+    ${RESET_CHECKS} AND horseId IN (OLD.horseId, NEW.horseId);
   END;
   CREATE TRIGGER place_inserted AFTER INSERT ON places BEGIN
-    DELETE FROM history_checks
-    WHERE horseId IN (SELECT horseId FROM movements WHERE placeId = NEW.id AND deleted = 0);
+    ${RESET_CHECKS} AND horseId IN (SELECT horseId FROM movements WHERE placeId = NEW.id AND deleted = 0);
   END;
 `;

@@ -1,3 +1,19 @@
+import { buildArrayIndexSql } from './arrayIndex';
+
+const CARE_ACTS_BY_PRESCRIPTION = buildArrayIndexSql({
+  name: 'care_acts_by_prescription',
+  table: 'care_acts',
+  arrayColumn: 'prescriptionIds',
+  elementColumn: 'prescriptionId',
+});
+
+const PRESCRIPTIONS_BY_HORSE = buildArrayIndexSql({
+  name: 'prescriptions_by_horse',
+  table: 'prescriptions',
+  arrayColumn: 'horseIds',
+  elementColumn: 'horseId',
+});
+
 export const careMigration = `
   CREATE TABLE care_acts (
     id TEXT PRIMARY KEY,
@@ -18,7 +34,8 @@ export const careMigration = `
   );
   CREATE INDEX care_acts_by_horse ON care_acts (horseId, date) WHERE deleted = 0;
   CREATE INDEX care_acts_by_kind ON care_acts (kind, date) WHERE deleted = 0;
-  CREATE INDEX care_acts_with_prescriptions ON care_acts (prescriptionIds) WHERE prescriptionIds != '[]';
+  ${CARE_ACTS_BY_PRESCRIPTION}
+  CREATE INDEX prescription_ids_by_care_act ON care_acts_by_prescription (id);
 
   CREATE TABLE prescriptions (
     id TEXT PRIMARY KEY,
@@ -30,6 +47,7 @@ export const careMigration = `
     deleted INTEGER NOT NULL
   );
   CREATE INDEX prescriptions_by_care_act ON prescriptions (careActId) WHERE careActId IS NOT NULL;
+  ${PRESCRIPTIONS_BY_HORSE}
 
   CREATE VIEW visible_care_acts AS
   SELECT care_acts.* FROM care_acts
@@ -52,8 +70,8 @@ export const careMigration = `
   JOIN visible_prescriptions AS prescription ON prescription.careActId = act.id
   UNION ALL
   SELECT act.id, prescription.id
-  FROM visible_care_acts AS act
-  CROSS JOIN json_each(act.prescriptionIds) AS link
-  CROSS JOIN visible_prescriptions AS prescription ON prescription.id = link.value
-  WHERE act.prescriptionIds != '[]' AND prescription.careActId IS NOT act.id;
+  FROM care_acts_by_prescription AS link
+  JOIN visible_care_acts AS act ON act.id = link.id
+  JOIN visible_prescriptions AS prescription ON prescription.id = link.prescriptionId
+  WHERE prescription.careActId IS NOT act.id;
 `;

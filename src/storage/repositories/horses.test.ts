@@ -34,7 +34,6 @@ describe('listHorses', () => {
     const details = {
       idNumber: '0123',
       microchip: '040098100111917',
-      birthDate: '2017-05-01',
       colour: 'Bay',
       photoKey: 'portrait',
     };
@@ -52,6 +51,7 @@ describe('listHorses', () => {
         lastPlaceId: barn.id,
         lastMovementAt: entry.at,
         isDeceased: false,
+        nextAct: null,
       },
     ]);
   });

@@ -1,5 +1,6 @@
 import type { HorseRecordCounts, HorseSummary, HorseWithStatus } from '@/models/horse';
 import { validateBirthDate, type HorseInput } from '@/models/horseForm';
+import type { NextAct } from '@/models/planner/plannedAct';
 import type { Horse } from '@/models/records';
 import { ValidationError } from '@/models/validation';
 import type { DateString, Timestamp } from '@/utils/dates';
@@ -14,13 +15,13 @@ type HorseSummaryRow = [
   name: string,
   idNumber: string | null,
   microchip: string | null,
-  birthDate: DateString | null,
   colour: string | null,
   photoKey: string | null,
   isPresent: number,
   lastPlaceId: string | null,
   lastMovementAt: Timestamp | null,
   isDeceased: number,
+  nextAct: NextAct | null,
 ];
 type HorseRow = Omit<HorseWithStatus, 'isDeceased' | 'deleted'> & { readonly isDeceased: number };
 
@@ -29,13 +30,13 @@ function decodeSummaryRow([
   name,
   idNumber,
   microchip,
-  birthDate,
   colour,
   photoKey,
   isPresent,
   lastPlaceId,
   lastMovementAt,
   isDeceased,
+  nextAct,
 ]: HorseSummaryRow): HorseSummary {
   return {
     id,
@@ -43,13 +44,13 @@ function decodeSummaryRow([
     foldedName: foldText(name),
     idNumber,
     microchip,
-    birthDate,
     colour,
     photoKey,
     currentPlaceId: isPresent ? lastPlaceId : null,
     lastPlaceId,
     lastMovementAt,
     isDeceased: isDeceased === 1,
+    nextAct,
   };
 }
 
@@ -58,10 +59,12 @@ export async function listHorses(reader: SqlReader): Promise<HorseSummary[]> {
   // One JSON value is read about twice as fast as one row per horse.
   const result = await reader.getFirst<{ json: string }>(
     `SELECT json_group_array(json_array(
-       id, name, idNumber, microchip, birthDate, colour, photoKey,
-       currentPlaceId IS NOT NULL, lastPlaceId, lastMovementAt, isDeceased
+       id, name, idNumber, microchip, colour, photoKey,
+       currentPlaceId IS NOT NULL, lastPlaceId, lastMovementAt, isDeceased,
+       json((SELECT json_object('title', title, 'dueAt', dueAt) FROM planned_acts_by_horse
+             WHERE horseId = horse.id AND status = 'planned' ORDER BY dueAt, title LIMIT 1))
      )) AS json
-     FROM visible_horses`,
+     FROM visible_horses AS horse`,
   );
   const rows: HorseSummaryRow[] = JSON.parse(result?.json ?? '[]');
   return rows.map(decodeSummaryRow).sort((left, right) => compareStrings(left.foldedName, right.foldedName));

@@ -1,7 +1,7 @@
 import { findConflicts, type ConflictFields } from '@/models/movements/conflicts';
 import { groupBy } from '@/utils/collections';
 
-import type { Transaction } from '../database';
+import type { SqlReader, Transaction } from '../database';
 
 // Bounds the memory used after a first sync, when no history has been checked yet.
 const CHECK_BATCH_SIZE = 500;
@@ -21,22 +21,24 @@ async function checkHistories(transaction: Transaction, horseIds: readonly strin
   // No topic: the rows are derived, and announcing them would re-run the query that wrote them.
   await transaction.run(
     null,
-    'INSERT INTO history_checks (horseId, hasConflict) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    'REPLACE INTO history_checks (horseId, hasConflict) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
     [JSON.stringify(results)],
   );
 }
 
+async function listHorseIdsByResult(reader: SqlReader, hasConflict: 1 | null): Promise<string[]> {
+  const rows = await reader.getAll<{ id: string }>(
+    'SELECT id FROM history_checks CROSS JOIN horses ON id = horseId WHERE hasConflict IS ? AND deleted = 0',
+    [hasConflict],
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** Returns the horses whose history is impossible. Only histories that changed are checked again. */
 export async function listConflictedHorseIds(transaction: Transaction): Promise<string[]> {
-  const uncheckedRows = await transaction.getAll<{ id: string }>(
-    'SELECT id FROM horses WHERE deleted = 0 AND id NOT IN (SELECT horseId FROM history_checks)',
-  );
-  const uncheckedIds = uncheckedRows.map(({ id }) => id);
+  const uncheckedIds = await listHorseIdsByResult(transaction, null);
   for (let start = 0; start < uncheckedIds.length; start += CHECK_BATCH_SIZE) {
     await checkHistories(transaction, uncheckedIds.slice(start, start + CHECK_BATCH_SIZE));
   }
-  const conflictedRows = await transaction.getAll<{ id: string }>(
-    'SELECT id FROM horses WHERE deleted = 0 AND id IN (SELECT horseId FROM history_checks WHERE hasConflict)',
-  );
-  return conflictedRows.map(({ id }) => id);
+  return listHorseIdsByResult(transaction, 1);
 }

@@ -1,7 +1,7 @@
 import type { PlaceDetails, PlaceUsage } from '@/models/place';
 import type { Place } from '@/models/records';
 import { ValidationError } from '@/models/validation';
-import { compareStrings, foldText } from '@/utils/text';
+import { sortByText } from '@/utils/text';
 
 import type { SqlReader, Transaction } from '../database';
 import { deleteRecords, saveRecords, selectRecords } from '../records';
@@ -9,7 +9,7 @@ import { deleteRecords, saveRecords, selectRecords } from '../records';
 /** Returns every place, archived ones included, sorted by name. */
 export async function listPlaces(reader: SqlReader): Promise<Place[]> {
   const places = await selectRecords(reader, 'place', 'SELECT * FROM visible_places');
-  return places.sort((left, right) => compareStrings(foldText(left.name), foldText(right.name)));
+  return sortByText(places, (place) => place.name);
 }
 
 export async function getPlace(reader: SqlReader, placeId: string): Promise<Place | null> {

@@ -1,9 +1,4 @@
-import type {
-  NextAct,
-  PlannedActDetails,
-  PlannedActHorse,
-  PlannedActWithHorses,
-} from '@/models/planner/plannedAct';
+import type { PlannedActDetails, PlannedActHorse, PlannedActWithHorses } from '@/models/planner/plannedAct';
 import type { CareKind } from '@/models/records';
 import type { SqlValue } from '@/services/sqlite';
 import { groupBy } from '@/utils/collections';
@@ -132,18 +127,6 @@ export async function listCalendarActs(
 /** Returns whether any act exists, whatever its status. */
 export async function hasPlannedActs(reader: SqlReader): Promise<boolean> {
   return (await reader.getFirst('SELECT 1 FROM visible_planned_acts LIMIT 1')) !== null;
-}
-
-/** Returns each horse's earliest planned act, by horse id. */
-export async function getNextPlannedActs(reader: SqlReader): Promise<Record<string, NextAct>> {
-  // With min(), SQLite takes the other columns from the row that holds the minimum.
-  const rows = await reader.getAll<NextAct & { horseId: string }>(
-    `SELECT horseId, title, min(dueAt) AS dueAt FROM planned_acts_by_horse
-     WHERE status = 'planned' AND horseId NOT IN deceased_horse_ids GROUP BY horseId`,
-  );
-  const nextActs: Record<string, NextAct> = {};
-  for (const { horseId, title, dueAt } of rows) nextActs[horseId] = { title, dueAt };
-  return nextActs;
 }
 
 interface PlannedActInput extends PlannedActDetails {

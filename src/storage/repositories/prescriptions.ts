@@ -56,9 +56,11 @@ export async function getPrescription(
 
 /** Returns a horse's prescriptions, latest first. */
 export function listPrescriptions(reader: SqlReader, horseId: string): Promise<PrescriptionWithLinks[]> {
-  return selectPrescriptions(reader, 'WHERE instr(horseIds, ?) ORDER BY date DESC, updatedAt DESC', [
-    horseId,
-  ]);
+  return selectPrescriptions(
+    reader,
+    'WHERE id IN (SELECT id FROM prescriptions_by_horse WHERE horseId = ?) ORDER BY date DESC, updatedAt DESC',
+    [horseId],
+  );
 }
 
 interface LinkOptionFilter {
