@@ -149,6 +149,15 @@ describe('editing the details', () => {
     });
   });
 
+  it('finds the edited movement by id when given a copy of it', () => {
+    const movement = { ...returnedHorse.history[0]! };
+    const target = getEditTarget(returnedHorse.history, movement);
+
+    const plan = planEdit(returnedHorse, target, { ...movement, note: 'By lorry' }, RULE_CONTEXT);
+
+    expect(plan).toMatchObject({ drafts: [{ note: 'By lorry' }] });
+  });
+
   it('writes nothing when nothing changed', () => {
     expect(planEditAtIndex(movedHorse, 1, {})).toEqual({ drafts: [] });
   });

@@ -51,9 +51,9 @@ function applyEdit(
   const otherEnd = findOtherEndOfStay(history, movement);
   const transferId = reason === 'transfer' ? movement.transferId : null;
   return history.map((item) => {
-    if (item === movement) return applyChanges(item, { ...details, transferId });
-    if (item === transferExit) return applyChanges(item, { at, note });
-    return item === otherEnd ? applyChanges(item, { placeId }) : item;
+    if (item.id === movement.id) return applyChanges(item, { ...details, transferId });
+    if (item.id === transferExit?.id) return applyChanges(item, { at, note });
+    return item.id === otherEnd?.id ? applyChanges(item, { placeId }) : item;
   });
 }
 
