@@ -13,6 +13,7 @@ export const {
   useListPlacesQuery,
   useGetPlaceQuery,
   useGetPlaceUsageQuery,
+  useLazyGetPlaceUsageQuery,
   useSavePlaceMutation,
   useSetPlaceArchivedMutation,
   useDeletePlaceMutation,

@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useDialog } from '@/components/feedback/DialogProvider';
 import type { Place } from '@/models/records';
-import { useDeletePlaceMutation, useSetPlaceArchivedMutation } from '@/store/placesApi';
+import {
+  useDeletePlaceMutation,
+  useLazyGetPlaceUsageQuery,
+  useSetPlaceArchivedMutation,
+} from '@/store/placesApi';
 import { formatCount } from '@/utils/text';
 
 import { useFeedback } from '../useFeedback';
 
 interface PlaceActions {
-  /** Offers to move `presentHorseIds` instead, if there are any. */
-  readonly archivePlace: (presentHorseIds: string[], onArchived: () => void) => void;
+  /** Offers to move the horses first, if the place has any. */
+  readonly archivePlace: (onArchived: () => void) => void;
   readonly restorePlace: () => void;
   readonly confirmDeletion: (onDeleted: () => void) => void;
 }
@@ -18,6 +22,7 @@ export function usePlaceActions({ id, name }: Place): PlaceActions {
   const navigation = useNavigation();
   const { chooseAction, confirmAction } = useDialog();
   const { runAction, showSuccess } = useFeedback();
+  const [getPlaceUsage] = useLazyGetPlaceUsageQuery();
   const [setPlaceArchived] = useSetPlaceArchivedMutation();
   const [deletePlace] = useDeletePlaceMutation();
   const setArchived = (archived: boolean): Promise<void> => setPlaceArchived({ id, archived }).unwrap();
@@ -36,8 +41,9 @@ export function usePlaceActions({ id, name }: Place): PlaceActions {
   }
 
   return {
-    archivePlace: (presentHorseIds, onArchived) =>
+    archivePlace: (onArchived) =>
       runAction(async () => {
+        const { presentHorseIds } = await getPlaceUsage(id).unwrap();
         if (presentHorseIds.length > 0) return offerToMoveHorses(presentHorseIds);
         await setArchived(true);
         showSuccess(`${name} archived`, () => setArchived(false));

@@ -37,7 +37,7 @@ export function PlaceRemovalActions({ place, onDeleted }: Props): ReactElement |
               : 'It takes no entries until you restore it.'
           }
           leading={<IconTile icon="archive-outline" />}
-          onPress={() => archivePlace(usage.presentHorseIds, showPlace)}
+          onPress={() => archivePlace(showPlace)}
         />
       )}
       {!usage.hasMovements && (
