@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import type { HorseStatus } from '@/models/horse';
 import { buildHorse, buildPlace } from '@/test/builders';
 
-import { describeHorse, describeHorseDeletion, describePresence } from './horseDescription';
+import { describeHorse, describeHorseDeletion } from './horseDescription';
 
 const NOW = new Date('2027-01-09T08:41:00.000Z');
 const NO_RECORDS = { movementCount: 0, careActCount: 0, prescriptionCount: 0, plannedActCount: 0 };
@@ -29,17 +28,6 @@ describe('describeHorse', () => {
     const horse = { ...buildHorse({ birthDate: '2017-05-01' }), ...deceasedStatus };
 
     expect(describeHorse(horse, NOW)).toBe('Gelding · 3 years');
-  });
-});
-
-describe('describePresence', () => {
-  it.each<[string, HorseStatus]>([
-    ['Not present', initialStatus],
-    ['Not present since 3 Oct 2020', absentStatus],
-    ['Main Barn since 3 Oct 2020', presentStatus],
-    ['Deceased · 3 Oct 2020', deceasedStatus],
-  ])('returns "%s"', (expectedText, status) => {
-    expect(describePresence(status, [barn], NOW)).toBe(expectedText);
   });
 });
 

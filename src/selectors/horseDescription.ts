@@ -1,7 +1,6 @@
 import type { HorseRecordCounts, HorseStatus, HorseWithStatus } from '@/models/horse';
 import { HORSE_SEX_LABELS } from '@/models/labels';
-import type { Place } from '@/models/records';
-import { formatAge, formatDate, formatRelativeDayInSentence } from '@/utils/dateFormat';
+import { formatAge } from '@/utils/dateFormat';
 import { formatCount, formatNameList, joinDetails } from '@/utils/text';
 
 /** Returns, for example, "Gelding · 9 years · Selle Français". A deceased horse's age stops at its death. */
@@ -9,14 +8,6 @@ export function describeHorse(horse: HorseWithStatus, now: Date): string {
   const diedAt = horse.isDeceased ? horse.lastMovementAt : null;
   const age = horse.birthDate && formatAge(horse.birthDate, diedAt ?? now);
   return joinDetails([HORSE_SEX_LABELS[horse.sex], age, horse.breed]);
-}
-
-/** Returns, for example, "River Meadow since today". */
-export function describePresence(status: HorseStatus, places: readonly Place[], now: Date): string {
-  if (!status.lastMovementAt) return 'Not present';
-  if (status.isDeceased) return `Deceased · ${formatDate(status.lastMovementAt)}`;
-  const placeName = places.find(({ id }) => id === status.currentPlaceId)?.name;
-  return `${placeName ?? 'Not present'} since ${formatRelativeDayInSentence(status.lastMovementAt, now)}`;
 }
 
 /** Returns the message of the dialog that confirms a horse's deletion. */

@@ -79,6 +79,11 @@ export function formatRelativeDayInSentence(value: DateInput, now = new Date()):
   return getRelativeDayName(value, now)?.toLowerCase() ?? formatShortDate(value, now);
 }
 
+/** When something happened, for the end of a sentence: "today" or "on 18 Oct 2026". */
+export function formatOccurrenceDay(value: DateInput, now = new Date()): string {
+  return getRelativeDayName(value, now)?.toLowerCase() ?? `on ${formatShortDate(value, now)}`;
+}
+
 /** "Today, 9 Jan" or "2 Nov 2026". */
 export function formatRelativeDate(value: DateInput, now = new Date()): string {
   const dayName = getRelativeDayName(value, now);
