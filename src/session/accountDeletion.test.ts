@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { ApiError } from '@/api/apiError';
-import { getRetryDelayMs } from '@/sync/retrySchedule';
+import { MAX_RETRY_DELAY_MS } from '@/sync/retrySchedule';
 import { listLocalHorseNames, listServerHorseNames } from '@/test/accountRecords';
 import {
   createDeviceWithUnsyncedData,
@@ -57,7 +57,7 @@ it('does not let a device that missed the deletion refill the number’s next ac
   device.server.routeErrors.clear();
 
   const { database, serverAccount } = await signInTestDevice(device);
-  await vi.advanceTimersByTimeAsync(getRetryDelayMs(Infinity));
+  await vi.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
   expect(await listLocalHorseNames(database)).toEqual([]);
   expect(listServerHorseNames(serverAccount)).toEqual([]);

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { getRetryDelayMs } from '@/sync/retrySchedule';
+import { MAX_RETRY_DELAY_MS } from '@/sync/retrySchedule';
 import { listLocalHorseNames, listServerHorseNames, saveHorseOnDevice } from '@/test/accountRecords';
 import {
   createDeviceWithUnsyncedData,
@@ -102,7 +102,7 @@ describe('after a 401', () => {
     await device.sessionManager.signOut();
 
     const { serverAccount } = await signInTestDevice(device);
-    await vi.advanceTimersByTimeAsync(getRetryDelayMs(Infinity));
+    await vi.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
     expect(listServerHorseNames(serverAccount)).toEqual(['Éclair']);
     expect(serverAccount.media.size).toBe(1);
@@ -126,7 +126,7 @@ describe('after a 401', () => {
     expect(sessionManager.getState()).toMatchObject({ reason: 'expired' });
   });
 
-  it('keeps a new session when the previous token is refused again', async () => {
+  it('keeps a new session when the previous token gets another 401', async () => {
     const device = await createExpiredDevice();
     await signInTestDevice(device);
 

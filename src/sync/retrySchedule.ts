@@ -5,7 +5,7 @@ import { getSyncState, updateSyncState } from '@/storage/repositories/syncState'
 import type { Timestamp } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
-const MAX_RETRY_DELAY_MS = 600_000;
+export const MAX_RETRY_DELAY_MS = 600_000;
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, MAX_RETRY_DELAY_MS];
 const FAILURE_COUNT_TO_NOTIFY = 5;
 

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { ApiError } from '@/api/apiError';
 import type { Database } from '@/storage/database';
 import { saveRecords } from '@/storage/records';
 import { countPendingChanges } from '@/storage/repositories/pendingChanges';
@@ -85,6 +86,17 @@ describe('sync triggers', () => {
 
     expect(await getPendingCount(database)).toBe(0);
   });
+
+  it('starts no second sync while one is running', async () => {
+    const { account, database, services } = await signInTestDevice();
+    vi.spyOn(account.api, 'pushChanges').mockReturnValue(new Promise(() => undefined));
+    await addHorse(database);
+
+    services.appState.emitForeground();
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(account.api.pushChanges).toHaveBeenCalledOnce();
+  });
 });
 
 describe('sync failures', () => {
@@ -134,6 +146,17 @@ describe('sync failures', () => {
     await addHorse(database);
     await vi.advanceTimersByTimeAsync(HOUR_MS);
 
+    expect(await database.read(getSyncState)).toMatchObject({ failureCount: 0 });
+  });
+
+  it('does not count a connection that is lost during a request as a failure', async () => {
+    const { account, database, services } = await signInTestDevice();
+    vi.spyOn(services.network, 'isConnected').mockResolvedValueOnce(true).mockResolvedValue(false);
+    vi.spyOn(account.api, 'pullRecords').mockRejectedValue(new ApiError('unreachable'));
+
+    await account.sync.syncNow();
+
+    expect(account.api.pullRecords).toHaveBeenCalledOnce();
     expect(await database.read(getSyncState)).toMatchObject({ failureCount: 0 });
   });
 

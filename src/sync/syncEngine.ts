@@ -10,7 +10,7 @@ import { pullRemoteChanges } from './pull';
 import { pushPendingChanges } from './push';
 import {
   getRemainingBackoffMs,
-  getRetryDelayMs,
+  MAX_RETRY_DELAY_MS,
   recordSyncFailure,
   recordSyncSuccess,
 } from './retrySchedule';
@@ -79,10 +79,14 @@ export function createSyncEngine({
     return requestSync();
   }
 
+  async function checkConnection(): Promise<boolean> {
+    updateActivity({ isConnected: await network.isConnected() });
+    return activity.isConnected;
+  }
+
   async function getStartDelayMs(): Promise<number> {
     const wasConnected = activity.isConnected;
-    updateActivity({ isConnected: await network.isConnected() });
-    if (!activity.isConnected) return OFFLINE_POLL_INTERVAL_MS;
+    if (!(await checkConnection())) return OFFLINE_POLL_INTERVAL_MS;
     if (shouldSkipBackoff || !wasConnected) return 0;
     const { retryAt } = await database.read(getSyncState);
     return getRemainingBackoffMs(retryAt, getNow());
@@ -103,10 +107,14 @@ export function createSyncEngine({
   async function handleFailure(error: unknown): Promise<void> {
     // The session manager ends the session on a 401, and the queue waits for the next sign-in.
     if (hasHttpStatus(error, 401)) return;
-    // A connection lost during the sync is not a failure.
-    if (!activity.isConnected) return scheduleSync(OFFLINE_POLL_INTERVAL_MS);
-    // Storing the failure fails too when the disk is full; the retry is scheduled regardless.
-    scheduleSync(await database.write(recordSyncFailure).catch(() => getRetryDelayMs(Infinity)));
+    try {
+      // A lost connection is not a failure, and the system may report it only after the request has failed.
+      const isConnected = await checkConnection();
+      scheduleSync(isConnected ? await database.write(recordSyncFailure) : OFFLINE_POLL_INTERVAL_MS);
+    } catch {
+      // Storing the failure fails too when the disk is full; the retry is scheduled regardless.
+      scheduleSync(MAX_RETRY_DELAY_MS);
+    }
   }
 
   function scheduleSync(delayMs: number): void {
