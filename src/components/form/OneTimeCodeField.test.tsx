@@ -13,6 +13,7 @@ async function changeCode(previousCode: string, text: string) {
 
 it.each([
   ['the sixth typed digit', '12345', '123456'],
+  ['a digit of an Arabic keypad', '12345', '12345\u0666'],
   ['a pasted code with a space', '', '123 456'],
   ['a pasted message with other numbers', '', 'Valid for 5 minutes: 123456'],
   ['a code pasted over its own first digit', '1', '123 456'],

@@ -1,3 +1,4 @@
+import { parseDigits } from 'libphonenumber-js/mobile';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,8 @@ function parseCode(text: string, previousCode: string): string {
   // A code that is pasted after existing digits replaces them.
   const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
   const match = DELIMITED_CODE_PATTERN.exec(appendedText) ?? DELIMITED_CODE_PATTERN.exec(text);
-  return (match?.[0] ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+  // `parseDigits` also converts the digits of Arabic and full-width keypads.
+  return parseDigits(match?.[0] ?? text).slice(0, CODE_LENGTH);
 }
 
 /** One invisible input over six cells, because autofill and paste need a single input. */
