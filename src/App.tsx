@@ -23,14 +23,14 @@ type Props = {
 
 export function App({ services, sessionManager, DateTimePicker }: Props): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { status } = useSyncExternalStore(sessionManager.onStateChange, sessionManager.getState);
+  const session = useSyncExternalStore(sessionManager.onStateChange, sessionManager.getState);
 
   useEffect(() => {
     void sessionManager.restoreSession();
   }, [sessionManager]);
 
   // The native splash screen stays until the first content is rendered.
-  if (status === 'restoring' || (!areFontsLoaded && !fontError)) return null;
+  if (session.status === 'restoring' || (!areFontsLoaded && !fontError)) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -40,9 +40,9 @@ export function App({ services, sessionManager, DateTimePicker }: Props): ReactE
             <SessionManagerContext value={sessionManager}>
               <DateTimePickerContext value={DateTimePicker}>
                 {/* The key closes an account's dialogs and snackbar when its session ends. */}
-                <SnackbarProvider key={status}>
+                <SnackbarProvider key={session.status}>
                   <DialogProvider>
-                    <RootNavigator />
+                    <RootNavigator session={session} />
                   </DialogProvider>
                 </SnackbarProvider>
               </DateTimePickerContext>

@@ -1,19 +1,14 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext } from 'react';
 
 import { useRequiredContext } from '@/components/useRequiredContext';
 import type { Account } from '@/session/account';
-import type { SessionManager, SessionState } from '@/session/sessionManager';
+import type { SessionManager } from '@/session/sessionManager';
 
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
 export function useSessionManager(): SessionManager {
   return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
-}
-
-export function useSessionState(): SessionState {
-  const { onStateChange, getState } = useSessionManager();
-  return useSyncExternalStore(onStateChange, getState);
 }
 
 export function useAccount(): Account {

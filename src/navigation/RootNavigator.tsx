@@ -4,22 +4,22 @@ import { Provider } from 'react-redux';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
-import { AccountContext, useSessionManager, useSessionState } from '@/hooks/useSession';
+import { AccountContext, useSessionManager } from '@/hooks/useSession';
 import type { Account } from '@/session/account';
+import type { SessionState } from '@/session/sessionManager';
 import { createAccountStore } from '@/store/store';
 import { useNavigationTheme } from '@/theme';
 
 import { AccountNavigator } from './AccountNavigator';
 import { AuthNavigator } from './AuthNavigator';
 
-export function RootNavigator(): ReactElement | null {
+type Props = { readonly session: Exclude<SessionState, { status: 'restoring' }> };
+
+export function RootNavigator({ session }: Props): ReactElement {
   const theme = useNavigationTheme();
-  const session = useSessionState();
   const { restoreSession } = useSessionManager();
 
   switch (session.status) {
-    case 'restoring':
-      return null;
     case 'restoreFailed':
       return (
         <Screen>
