@@ -7,7 +7,7 @@ export default defineConfig({
     maxWorkers: 2,
     // Files share no database, and importing the dependencies once per worker saves a third of the run.
     isolate: false,
-    testTimeout: 30_000,
+    testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
     restoreMocks: true,

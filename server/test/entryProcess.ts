@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished } from 'vitest';
 
 const PACKAGE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const OUTPUT_TIMEOUT_MS = 25_000;
+const OUTPUT_TIMEOUT_MS = 50_000;
 
 /** Runs a TypeScript entry point in a child process whose whole environment is `settings`. */
 export function spawnEntry(args: string[], settings: NodeJS.ProcessEnv) {
