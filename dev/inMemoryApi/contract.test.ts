@@ -210,7 +210,7 @@ describe.each([
     expect([secondPage.records.length, secondPage.hasMore]).toEqual([1, false]);
   });
 
-  it('refuses a cursor from another epoch', async () => {
+  it('rejects a cursor from another epoch', async () => {
     const { api, epoch } = await signIn();
     const { cursor } = await api.pullRecords(null);
 
@@ -250,7 +250,7 @@ describe.each([
     ]);
   });
 
-  it('refuses the token of a session that signed out', async () => {
+  it('rejects the token of a session that signed out', async () => {
     const { api } = await signIn();
 
     await api.signOut();

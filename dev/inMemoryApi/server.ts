@@ -33,7 +33,7 @@ export interface InMemoryServer {
 
 /** Stands in for the whole HTTP API in the app's tests. */
 export function createInMemoryServer(createId: () => string): InMemoryServer {
-  const refusedTokens = createEmitter<string>();
+  const unauthorizedTokens = createEmitter<string>();
   const deletedUserIds = new Set<string>();
   const server: InMemoryServer = {
     accountsByPhone: new Map(),
@@ -59,7 +59,7 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
         return deletedUserIds.has(userId);
       },
       authorize: createAccountApi,
-      onUnauthorized: refusedTokens.subscribe,
+      onUnauthorized: unauthorizedTokens.subscribe,
     },
   };
 
@@ -96,7 +96,7 @@ export function createInMemoryServer(createId: () => string): InMemoryServer {
       receiveRequest(route);
       const account = [...server.accountsByPhone.values()].find(({ tokens }) => tokens.has(token));
       if (account) return account;
-      refusedTokens.emit(token);
+      unauthorizedTokens.emit(token);
       throw new ApiError('unauthorized', 401);
     }
 

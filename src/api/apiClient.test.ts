@@ -73,7 +73,7 @@ describe('createApiClient', () => {
   it.each([
     [401, [['token']]],
     [403, []],
-  ])('reports the token as refused only for status 401 (%i)', async (status, expectedCalls) => {
+  ])('reports the token as unauthorized only for status 401 (%i)', async (status, expectedCalls) => {
     const client = await createClient(createErrorHandler(status, 'unauthorized'));
     const listener = vi.fn();
     client.onUnauthorized(listener);

@@ -48,7 +48,7 @@ export interface ApiClient {
 }
 
 export function createApiClient(baseUrl: string): ApiClient {
-  const refusedTokens = createEmitter<string>();
+  const unauthorizedTokens = createEmitter<string>();
 
   function createHttpClient(token?: string): AxiosInstance {
     const client = create({
@@ -58,7 +58,7 @@ export function createApiClient(baseUrl: string): ApiClient {
     });
     client.interceptors.response.use(rejectWebPage, (error: unknown) => {
       const apiError = toApiError(error);
-      if (token && apiError.status === 401) refusedTokens.emit(token);
+      if (token && apiError.status === 401) unauthorizedTokens.emit(token);
       throw apiError;
     });
     return client;
@@ -73,7 +73,7 @@ export function createApiClient(baseUrl: string): ApiClient {
     isAccountDeleted: async (userId) =>
       (await http.get<Schemas['AccountStatus']>('/account/status', { params: { userId } })).data.isDeleted,
     authorize: (token) => createAccountApi(createHttpClient(token)),
-    onUnauthorized: refusedTokens.subscribe,
+    onUnauthorized: unauthorizedTokens.subscribe,
   };
 }
 

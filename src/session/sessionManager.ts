@@ -9,7 +9,7 @@ import { deleteSession, loadSession, saveSession, type StoredSession } from './s
 
 export type SignedOutState =
   | { readonly status: 'signedOut'; readonly reason: 'noSession' | 'accountDeleted' }
-  /** The server refused the token of the account whose number is `phone`. */
+  /** The server answered 401 to the token of the account whose number is `phone`. */
   | { readonly status: 'signedOut'; readonly reason: 'expired'; readonly phone: string };
 
 export type SessionState =
@@ -90,7 +90,7 @@ export function createSessionManager(services: Services): SessionManager {
   }
 
   function handleUnauthorized(token: string): void {
-    // If the token cannot be removed from storage, the server refuses it again at the next launch.
+    // If the token cannot be removed from storage, it gets another 401 at the next launch.
     enqueueTransition(() => expireSession(token)).catch(() => undefined);
   }
 

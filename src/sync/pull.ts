@@ -15,7 +15,7 @@ interface PullOptions {
 }
 
 interface Page extends PullResponse {
-  /** The server refused the cursor because of a restore, so this is the first page. */
+  /** The server rejected the cursor because of a restore, so this is the first page. */
   readonly wasCursorReset: boolean;
 }
 
@@ -53,7 +53,7 @@ async function requestPage(api: SyncApi, cursor: string | null): Promise<Page> {
 
 async function storePage(transaction: Transaction, page: Page): Promise<void> {
   const { epoch } = await getSyncState(transaction);
-  // A device that has pushed but never pulled has no cursor to refuse; only its epoch reveals the restore.
+  // A device that has pushed but never pulled has no cursor to reject; only its epoch reveals the restore.
   if (page.wasCursorReset || (epoch !== null && epoch !== page.epoch)) await prepareFullResync(transaction);
   await storeRemoteRecords(transaction, page.records);
   await updateSyncState(transaction, { cursor: page.cursor, epoch: page.epoch });

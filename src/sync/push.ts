@@ -16,7 +16,7 @@ import { formatCount } from '@/utils/text';
 import { storeRemoteRecords } from './remoteRecords';
 
 // Far below the server's 5 MB, so that a batch fits the request timeout on a weak connection.
-export const BATCH_LIMITS: BatchLimits = { maxCount: 1000, maxBytes: 256_000 };
+const BATCH_LIMITS: BatchLimits = { maxCount: 1000, maxBytes: 256_000 };
 
 /** Sends the queue in batches until only rejected changes remain. */
 export async function pushPendingChanges(database: Database, api: SyncApi): Promise<void> {
