@@ -7,7 +7,8 @@ import { Banner } from '@/components/feedback/Banner';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useNow } from '@/hooks/useNow';
 import type { HorseWithStatus } from '@/models/horse';
-import { describeHorse, describePresence } from '@/selectors/horseDescription';
+import { describeHorse } from '@/selectors/horseDescription';
+import { describePresence } from '@/selectors/horseStatusText';
 import { useListPlacesQuery } from '@/store/placesApi';
 
 import { DuplicateMicrochipBanner } from './DuplicateMicrochipBanner';
