@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import { buildHorse } from '@/test/builders';
+
+import { getField, openTab, signInWithRecords } from '../support/app';
+import { openHorse, pressButton, searchFor } from './support/actions';
+import { captureScreen } from './support/capture';
+import { test } from './support/fixtures';
+
+const TABS = ['Horses', 'Places', 'Planner', 'Register', 'Settings'];
+
+/** Runs in the browser. Once the tab bar is mounted, statements for the SQLite worker are dropped or invalid. */
+function interceptStatements(fault: 'stall' | 'fail') {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message) {
+    if (message.type === 'prepare' && document.querySelector('[role="tablist"]')) {
+      if (fault === 'stall') return;
+      message.data.source = 'INVALID STATEMENT';
+    }
+    postMessage.call(this, message);
+  };
+}
+
+async function submitPlaceForm(page: Page, fault: 'stall' | 'fail') {
+  await page.evaluate(interceptStatements, fault);
+  await pressButton(page, 'Save place');
+}
+
+// These tests cause console errors on purpose, so the fixture that fails on them is replaced.
+test.use({ problems: ({ page: _page }, provideFixture) => provideFixture([]) });
+
+test.beforeEach(({ page }) => signInWithRecords(page, { horse: [buildHorse({ name: 'Bijou' })] }));
+
+test('loading', async ({ page }) => {
+  await page.addInitScript(interceptStatements, 'stall' as const);
+  await page.reload();
+  for (const tab of TABS) {
+    await openTab(page, tab);
+    await captureScreen(page, `loading-${tab.toLowerCase()}`, tab);
+  }
+});
+
+test('failed queries', async ({ page }) => {
+  await page.addInitScript(interceptStatements, 'fail' as const);
+  await page.reload();
+  for (const tab of TABS) {
+    await openTab(page, tab);
+    await captureScreen(page, `error-${tab.toLowerCase()}`, 'Retry');
+  }
+});
+
+test('failed and pending saves', async ({ page }) => {
+  await openTab(page, 'Places');
+  await pressButton(page, 'Add a place');
+  await getField(page, 'Name').fill('Main Barn');
+  await submitPlaceForm(page, 'fail');
+  await captureScreen(page, 'save-failed', /try again/i);
+  await submitPlaceForm(page, 'stall');
+  await captureScreen(page, 'save-pending', 'Save place');
+});
+
+test('failed detail and crash', async ({ page }) => {
+  await searchFor(page, 'Bijou');
+  await page.evaluate(interceptStatements, 'fail' as const);
+  await openHorse(page, 'Bijou');
+  await captureScreen(page, 'error-detail', 'Retry');
+  await pressButton(page, 'Back');
+
+  // Searching calls `normalize` during a render.
+  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
+  await searchFor(page, 'É');
+  await captureScreen(page, 'crash', 'Restart');
+});

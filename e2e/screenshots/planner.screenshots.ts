@@ -1,0 +1,40 @@
+import { openTab } from '../support/app';
+import { pressButton, selectRadio } from './support/actions';
+import { captureScreen, captureScrolledScreen } from './support/capture';
+import { signInToDemoAccount } from './support/demoAccount';
+import { test } from './support/fixtures';
+
+test('views, detail and form', async ({ page }) => {
+  await signInToDemoAccount(page);
+  await openTab(page, 'Planner');
+  await captureScreen(page, 'month-permission-prompt', 'Overdue');
+  await pressButton(page, 'Allow notifications');
+  await captureScreen(page, 'month', 'Overdue');
+  await openTab(page, 'List');
+  await captureScreen(page, 'list', 'Farrier');
+
+  await pressButton(page, /^Deworming/);
+  await captureScreen(page, 'detail', 'Mark as done');
+  await pressButton(page, 'Delete act');
+  await captureScreen(page, 'detail-delete-dialog', 'Cancel');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Edit act');
+  await captureScreen(page, 'edit', 'Edit planned act');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Done and skipped');
+  await captureScreen(page, 'history', 'Skipped');
+  await pressButton(page, /^Deworming/);
+  await captureScreen(page, 'history-detail', 'Mark as planned');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Plan an act');
+  await captureScreen(page, 'form', 'Save act');
+  await selectRadio(page, 'Monthly');
+  await selectRadio(page, 'Custom');
+  await captureScrolledScreen(page, 'form-reminder', 'How long before');
+  await pressButton(page, 'Save act');
+  await captureScreen(page, 'form-errors', /^Choose (at least|a horse)/);
+});

@@ -1,0 +1,3 @@
+import { createDemoSession } from './demoAccount';
+
+export default createDemoSession;
