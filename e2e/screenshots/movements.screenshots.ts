@@ -28,7 +28,7 @@ test('refused entry, move, edit and exit', async ({ page }) => {
   await pressButton(page, 'Move instead');
   await captureScreen(page, 'move', 'Save move');
   await pressButton(page, 'Save move');
-  await captureScreen(page, 'move-saved', 'Undo');
+  await captureScreen(page, 'move-saved', 'Entered River Meadow');
 
   await pressButton(page, /^Entered Top Field/);
   await captureScreen(page, 'edit', 'Edit move');

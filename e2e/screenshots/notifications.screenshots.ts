@@ -7,7 +7,7 @@ test('centre and settings', async ({ page }) => {
   await page.clock.install();
   await signInToDemoAccount(page);
   // Reminders reach the centre when their time has passed.
-  await page.clock.fastForward('36:00:00');
+  await page.clock.fastForward('24:00:00');
   await page.reload();
   await pressButton(page, /^Notifications/);
   await captureScreen(page, 'centre', 'Mark all as read');

@@ -24,7 +24,7 @@ test('conflicting edits from another device', async ({ page }) => {
   });
   await captureScreen(page, 'horses', 'Needs review');
   await openTab(page, 'Register');
-  await captureScreen(page, 'register', 'Needs review');
+  await captureScreen(page, 'register', '1 movement');
   await pressButton(page, 'Export');
   await captureScreen(page, 'export-sheet', 'Review movements');
 

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'filled' | 'tonal' | 'surface' | 'text' | 'danger';
+type ButtonVariant = 'filled' | 'tonal' | 'surface' | 'text';
 
 /** A button as data, for components that choose its appearance themselves. */
 export type ButtonAction = {
@@ -37,8 +37,6 @@ function getButtonColors(variant: ButtonVariant, tone: Tone): { fill: ColorName;
       return { fill: 'surface', content: 'text' };
     case 'text':
       return { fill: 'transparent', content: TONES[tone].color };
-    case 'danger':
-      return getButtonColors('filled', 'danger');
   }
 }
 

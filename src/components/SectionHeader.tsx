@@ -9,40 +9,19 @@ import { Touchable } from './Touchable';
 
 type Props = {
   readonly title: string;
-  /** `name` is the serif style, for a section that is headed by a place or a horse. */
-  readonly variant?: 'label' | 'name';
   readonly tone?: Tone;
-  /** Muted text at the trailing edge. */
-  readonly detail?: string;
   readonly action?: ButtonAction;
   readonly style?: StyleProp<ViewStyle>;
 };
 
 /** Includes the space above and below it, so it needs no gap in a list or a scroll view. */
-export function SectionHeader({
-  title,
-  variant = 'label',
-  tone = variant === 'label' ? 'neutral' : undefined,
-  detail,
-  action,
-  style,
-}: Props): ReactElement {
+export function SectionHeader({ title, tone = 'neutral', action, style }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.header, style]}>
-      <Text
-        role="heading"
-        variant={variant === 'name' ? 'name' : 'captionStrong'}
-        tone={tone}
-        style={styles.text}
-      >
+      <Text role="heading" variant="captionStrong" tone={tone} style={styles.text}>
         {title}
       </Text>
-      {detail ? (
-        <Text variant="caption" tone="neutral" style={styles.text}>
-          {detail}
-        </Text>
-      ) : null}
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text variant="captionStrong" tone="primary">

@@ -25,6 +25,7 @@ export const SIZES = {
   row: 56,
   tile: 44,
   tileLarge: 52,
+  tileHero: 72,
   countBadge: 18,
   switchThumb: 26,
   tabBar: 64,
@@ -34,7 +35,7 @@ export const SIZES = {
   codeCell: 60,
   illustration: 220,
   illustrationCompact: 120,
-  dialogWidth: 400,
+  dialogWidth: 344,
   sheetWidth: 480,
   paragraphWidth: 264,
 } as const;

@@ -1,5 +1,5 @@
-import { test as base } from '../../support/fixtures';
 import { simulateFontScale } from './fontScale';
+import { test as base } from '../../support/fixtures';
 
 export interface ScreenshotOptions {
   /** The simulated text size setting of the phone. */

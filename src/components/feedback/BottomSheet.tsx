@@ -61,7 +61,7 @@ export function BottomSheet({
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.section}>{footer}</View> : null}
+        {footer ? <View style={[styles.section, isFullHeight && styles.listFooter]}>{footer}</View> : null}
       </View>
     </Overlay>
   );
@@ -85,4 +85,5 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingTop: spacing.md },
   title: { flex: 1, paddingLeft: spacing.md },
   section: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  listFooter: { paddingTop: spacing.md, borderTopWidth: sizes.border, borderTopColor: colors.border },
 }));

@@ -26,6 +26,7 @@ export type DialogProps = DialogText & {
   readonly onCancel: () => void;
 };
 
+/** A long message scrolls, so the buttons are always in view. */
 export function Dialog({
   title,
   message,
@@ -37,26 +38,24 @@ export function Dialog({
   return (
     <Overlay label={title} position="center" onDismiss={onCancel}>
       <Card style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Column gap="sm">
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message ? <Text tone="neutral">{message}</Text> : null}
-          </Column>
-          <Column gap="sm">
-            {actions.map(({ label, isDestructive, onPress }, index) => (
-              <Button
-                key={label}
-                label={label}
-                variant={index === 0 ? 'filled' : 'tonal'}
-                tone={isDestructive ? 'danger' : 'primary'}
-                onPress={onPress}
-              />
-            ))}
-            <Button label={cancelLabel} variant="tonal" tone="neutral" onPress={onCancel} />
-          </Column>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message ? <Text tone="neutral">{message}</Text> : null}
         </ScrollView>
+        <Column gap="sm" style={styles.actions}>
+          {actions.map(({ label, isDestructive, onPress }, index) => (
+            <Button
+              key={label}
+              label={label}
+              variant={index === 0 ? 'filled' : 'tonal'}
+              tone={isDestructive ? 'danger' : 'primary'}
+              onPress={onPress}
+            />
+          ))}
+          <Button label={cancelLabel} variant="tonal" tone="neutral" onPress={onCancel} />
+        </Column>
       </Card>
     </Overlay>
   );
@@ -67,9 +66,10 @@ const useStyles = createThemedStyles(({ radii, shadows, sizes, spacing }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.dialogWidth,
-    marginVertical: spacing.xxl,
+    marginVertical: spacing.xl,
     borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -7,7 +7,8 @@ import { Button, type ButtonAction } from '../Button';
 import { Text } from '../Text';
 import { Illustration, type IllustrationName } from '../illustrations/Illustration';
 
-const MAX_ILLUSTRATION_HEIGHT_RATIO = 0.27;
+// In a shorter window, at the normal font scale, the large illustration would push the action out of view.
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 700;
 
 type Props = {
   readonly illustration: IllustrationName;
@@ -30,13 +31,13 @@ export function EmptyState({
 }: Props): ReactElement {
   const { sizes } = useTheme();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const fullSize = Math.min(sizes.illustration, Math.round(height * MAX_ILLUSTRATION_HEIGHT_RATIO));
+  const { height, fontScale } = useWindowDimensions();
+  const isLarge = !isCompact && height / fontScale >= MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
 
   const content = (
     <>
-      <Illustration name={illustration} size={isCompact ? sizes.illustrationCompact : fullSize} />
-      <View style={styles.lines}>
+      <Illustration name={illustration} size={isLarge ? sizes.illustration : sizes.illustrationCompact} />
+      <View style={[styles.lines, { maxWidth: sizes.paragraphWidth * fontScale }]}>
         <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}
         </Text>
@@ -70,7 +71,7 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   full: {
     flexGrow: 1,
     alignItems: 'center',
@@ -80,6 +81,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingBottom: spacing.xxl,
   },
   compact: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  lines: { width: '100%', maxWidth: sizes.paragraphWidth, gap: spacing.sm },
+  lines: { width: '100%', gap: spacing.sm },
   action: { paddingHorizontal: spacing.xxl },
 }));

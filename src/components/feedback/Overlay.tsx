@@ -87,6 +87,6 @@ export function Overlay({ label, position, hasVirtualizedList, onDismiss, childr
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   scrim: { backgroundColor: colors.scrim },
   content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
-  center: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.screen },
   bottom: { justifyContent: 'flex-end' },
 }));

@@ -5,16 +5,15 @@ import { createThemedStyles } from '@/theme';
 
 import { ListGroup } from '../list/ListGroup';
 
+const ROW_COUNT = 6;
 const LINE_WIDTHS = ['42%', '56%', '34%'] as const;
 
-type Props = { readonly rowCount?: number };
-
-export function SkeletonList({ rowCount = 6 }: Props): ReactElement {
+export function SkeletonList(): ReactElement {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading">
       <ListGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
           <View key={index} style={styles.row}>
             <View style={[styles.shape, styles.portrait]} />
             <View style={styles.lines}>

@@ -9,7 +9,6 @@ type Props<Value extends ChoiceValue> = FormFieldProps & {
   readonly options: readonly ChoiceOption<Value>[];
   /** Called after the value is set, so it can set dependent fields. */
   readonly onChange?: (value: Value) => void;
-  readonly isScrollable?: boolean;
   /** Further chips after the options. */
   readonly children?: ReactNode;
 };

@@ -13,7 +13,6 @@ type Props<Values> = {
   readonly formik: FormikContextType<Values>;
   readonly title: string;
   readonly onClose?: () => void;
-  readonly headerActions?: ReactNode;
   readonly submitLabel: string;
   /** A failure that belongs to no field. */
   readonly submitError?: string | null;
@@ -26,7 +25,6 @@ export function FormScreen<Values>({
   formik,
   title,
   onClose,
-  headerActions,
   submitLabel,
   submitError,
   secondaryButton,
@@ -34,7 +32,7 @@ export function FormScreen<Values>({
 }: Props<Values>): ReactElement {
   return (
     <Screen
-      header={<StackHeader title={title} backVariant="close" onBack={onClose} actions={headerActions} />}
+      header={<StackHeader title={title} backVariant="close" onBack={onClose} />}
       footer={
         <ActionBar>
           {secondaryButton}

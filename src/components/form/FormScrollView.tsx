@@ -1,6 +1,6 @@
 import { type FormikContextType, FormikProvider } from 'formik';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/theme';
 
@@ -10,12 +10,11 @@ import { useScrollProps } from '../layout/useScrollProps';
 type Props<Values> = {
   /** The result of `useFormik`. */
   readonly formik: FormikContextType<Values>;
-  readonly contentStyle?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 };
 
 /** Provides `formik` to its fields, spaces them, and scrolls to the first error after a failed submit. */
-export function FormScrollView<Values>({ formik, contentStyle, children }: Props<Values>): ReactElement {
+export function FormScrollView<Values>({ formik, children }: Props<Values>): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
   const scrollProps = useScrollProps();
@@ -40,7 +39,7 @@ export function FormScrollView<Values>({ formik, contentStyle, children }: Props
     <FormikProvider value={formik}>
       <FormLayoutContext value={layout}>
         <ScrollView ref={scrollViewRef} {...scrollProps}>
-          <View ref={setContentView} collapsable={false} style={[styles.fields, contentStyle]}>
+          <View ref={setContentView} collapsable={false} style={styles.fields}>
             {children}
           </View>
         </ScrollView>

@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     gap: spacing.sm,
     minHeight: sizes.input,
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
     borderRadius: radii.input,
   },
   text: { flexGrow: 1, flexShrink: 1 },

@@ -17,7 +17,7 @@ export function WelcomeLandscape({ height }: Props): ReactElement {
       <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMidYMax meet">
         <Circle cx={280} cy={128} r={64} fill={colors.sun} />
         <Cloud colors={colors} transform="translate(120 52)" />
-        <Cloud colors={colors} transform="translate(318 76) scale(0.8)" />
+        <Cloud colors={colors} transform="translate(326 40) scale(0.8)" />
         <Path
           d="M-1200 170Q-700 110 -300 160Q-60 202 0 168Q70 128 160 162T390 150Q500 114 800 160T1600 150V330H-1200Z"
           fill={colors.farHill}

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 
 import { Text } from '../Text';
 import { useHasLargeText } from '../useHasLargeText';
+
+// A longer title would fill more than two lines of the large type.
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 type Props = {
   /** A portrait or an icon tile. */
@@ -23,7 +26,11 @@ export function DetailHeader({ leading, title, subtitle, children }: Props): Rea
     <View style={[styles.header, !hasLargeText && styles.row]}>
       {leading}
       <View style={styles.lines}>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -5,6 +5,7 @@ import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useHasLargeText } from '../useHasLargeText';
 
 const BACK_BUTTONS = {
   back: { icon: 'chevron-left', label: 'Back' },
@@ -21,6 +22,7 @@ type Props = {
 
 export function StackHeader({ title, onBack, backVariant = 'back', actions }: Props): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -31,7 +33,7 @@ export function StackHeader({ title, onBack, backVariant = 'back', actions }: Pr
           role="heading"
           variant="heading"
           align="center"
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? 2 : 1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >

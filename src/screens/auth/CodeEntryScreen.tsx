@@ -44,7 +44,7 @@ export function CodeEntryScreen({
     <ActionBar>
       <Button
         label={submitLabel}
-        variant={isDestructive ? 'danger' : 'filled'}
+        tone={isDestructive ? 'danger' : 'primary'}
         isLoading={formik.isSubmitting}
         onPress={formik.handleSubmit}
       />

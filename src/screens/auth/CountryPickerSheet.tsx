@@ -48,7 +48,7 @@ export function CountryPickerSheet({ countries, selectedCode, onSelect, onDismis
             isCompact
             illustration="search"
             title="No countries found"
-            message="Try the English name or the dialling code."
+            message="Try the country’s name in English, or its dialling code."
           />
         }
         renderItem={({ item: { code, name }, index }) => (

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import { Card } from '@/components/Card';
 import { Banner } from '@/components/feedback/Banner';
 import { FormScreen } from '@/components/form/FormScreen';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { useCareEditForm } from '@/hooks/care/useCareEditForm';
 import type { CareActWithLinks } from '@/models/care/careAct';
 import { OLD_RECORD_WARNING } from '@/models/recordAge';
@@ -25,14 +26,7 @@ export function CareEditScreen({ route }: ScreenProps<'CareEdit'>): ReactElement
 function CareEditForm({ act }: { readonly act: CareActWithLinks }): ReactElement {
   const { formProps, isOld, requestDeletion } = useCareEditForm(act);
   return (
-    <FormScreen
-      {...formProps}
-      title="Care record"
-      headerActions={
-        <IconButton icon="trash-can-outline" label="Delete care record" onPress={requestDeletion} />
-      }
-      submitLabel="Save changes"
-    >
+    <FormScreen {...formProps} title="Care record" submitLabel="Save care">
       {isOld && (
         <Banner
           tone="accent"
@@ -44,6 +38,9 @@ function CareEditForm({ act }: { readonly act: CareActWithLinks }): ReactElement
       <HorsePickerField name="horseIds" isReadOnly />
       <CareKindField />
       <CareFields />
+      <Card>
+        <DeleteRow label="Delete care record" onPress={requestDeletion} />
+      </Card>
     </FormScreen>
   );
 }

@@ -216,7 +216,7 @@ describe('care record', () => {
     await openCareRecord();
 
     await fillField('Batch number', 'L50000');
-    await pressButton('Save changes');
+    await pressButton('Save care');
 
     expect(screen.getByText(/Batch L50000/)).toBeOnTheScreen();
   });

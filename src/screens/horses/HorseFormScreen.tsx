@@ -3,7 +3,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { useDeleteHorse } from '@/hooks/horses/useDeleteHorse';
 import { useHorseForm } from '@/hooks/horses/useHorseForm';
 import type { HorseWithStatus } from '@/models/horse';
@@ -69,13 +71,9 @@ function EditHorseForm({ horse }: { readonly horse: HorseWithStatus }): ReactEle
     <FormScreen {...formProps} title="Edit horse" submitLabel="Save">
       <PortraitField name="photoKey" colour={formProps.formik.values.colour} />
       <HorseDetailFields />
-      <Button
-        label="Delete horse"
-        icon="trash-can-outline"
-        variant="text"
-        tone="danger"
-        onPress={confirmDeletion}
-      />
+      <Card>
+        <DeleteRow label="Delete horse" onPress={confirmDeletion} />
+      </Card>
     </FormScreen>
   );
 }

@@ -11,8 +11,8 @@ import type { NextAct } from '@/models/planner/plannedAct';
 
 import { getHorseStatusIcon } from './horseStatusIcon';
 import { NextActLine } from '../planner/NextActLine';
-import { NeedsReviewLine } from '../register/NeedsReviewLine';
 import { HorseAvatar } from '../shared/HorseAvatar';
+import { NeedsReviewLine } from '../shared/NeedsReviewLine';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
 type Props = {

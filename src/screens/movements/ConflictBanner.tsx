@@ -66,6 +66,7 @@ export function ConflictBanner({ horse, conflicts, places }: Props): ReactElemen
     <View style={styles.container}>
       <Banner
         tone="danger"
+        icon="alert"
         title={
           conflicts.length > 1 ? `Movements need review (1 of ${conflicts.length})` : 'Movements need review'
         }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import { Card } from '@/components/Card';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { useMovementEditForm } from '@/hooks/movements/useMovementEditForm';
 import { useMovementQuery, type MovementData } from '@/hooks/movements/useMovementQuery';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,17 +22,10 @@ function MovementEditForm({ horse, movement, places }: MovementData): ReactEleme
   const form = useMovementEditForm(horse, movement, places);
   const { mode } = form.formProps.formik.values;
   return (
-    <MovementFormLayout
-      form={form}
-      title={`Edit ${mode}`}
-      headerActions={
-        <IconButton
-          icon="trash-can-outline"
-          label={`Delete ${mode}`}
-          color="danger"
-          onPress={form.requestDeletion}
-        />
-      }
-    />
+    <MovementFormLayout form={form} title={`Edit ${mode}`}>
+      <Card>
+        <DeleteRow label={`Delete ${mode}`} onPress={form.requestDeletion} />
+      </Card>
+    </MovementFormLayout>
   );
 }

@@ -22,13 +22,14 @@ import { HorsePickerField } from '../shared/HorsePickerField';
 type Props = {
   readonly form: MovementForm;
   readonly title: string;
-  readonly headerActions?: ReactNode;
   /** Without it, neither the mode nor the horses can be changed. */
   readonly modeField?: ReactNode;
+  /** Content after the fields. */
+  readonly children?: ReactNode;
 };
 
 /** The fields shared by the screens that record, edit and repair a movement. */
-export function MovementFormLayout({ form, title, headerActions, modeField }: Props): ReactElement {
+export function MovementFormLayout({ form, title, modeField, children }: Props): ReactElement {
   const now = useNow();
   const { formProps, selectablePlaces, reasons, ruleError } = form;
   const { mode } = formProps.formik.values;
@@ -39,7 +40,7 @@ export function MovementFormLayout({ form, title, headerActions, modeField }: Pr
   }
 
   return (
-    <FormScreen {...formProps} title={title} headerActions={headerActions} submitLabel={`Save ${mode}`}>
+    <FormScreen {...formProps} title={title} submitLabel={`Save ${mode}`}>
       <HorsePickerField name="horseIds" isReadOnly={!modeField} />
       {modeField}
       {renderRuleError('horseIds')}
@@ -67,6 +68,7 @@ export function MovementFormLayout({ form, title, headerActions, modeField }: Pr
       <Disclosure label="Add a note" fieldNames={['note']}>
         <TextField name="note" label="Note" isOptional multiline />
       </Disclosure>
+      {children}
     </FormScreen>
   );
 }

@@ -39,6 +39,7 @@ export function MovementsTab({ horse, header }: Props): ReactElement {
               message="Start with the oldest arrival, even if it was years ago."
               action={{
                 label: 'Record first entry',
+                icon: 'login',
                 onPress: () => navigation.navigate('MovementForm', { horseIds: [horse.id], mode: 'entry' }),
               }}
             />

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import type { TimelineItem } from '@/selectors/movementTimeline';
 import { createThemedStyles } from '@/theme';
 
-import { NeedsReviewLine } from '../register/NeedsReviewLine';
+import { NeedsReviewLine } from '../shared/NeedsReviewLine';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
 const ICON_SIZE = 36;

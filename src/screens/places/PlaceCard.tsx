@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import type { HorseSummary } from '@/models/horse';
 import { PLACE_TYPE_LABELS } from '@/models/labels';
 import type { Place } from '@/models/records';
@@ -24,6 +25,7 @@ type Props = {
 export function PlaceCard({ place, presentHorses, onPress }: Props): ReactElement {
   const { sizes } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable onPress={onPress} style={styles.card}>
       <ListGroup>
@@ -35,7 +37,9 @@ export function PlaceCard({ place, presentHorses, onPress }: Props): ReactElemen
           hasChevron
         />
         <View style={styles.footer}>
-          {presentHorses.length > 0 && <HorseAvatarStack horses={presentHorses} />}
+          {presentHorses.length > 0 && (
+            <HorseAvatarStack horses={presentHorses} maxCount={isNarrow ? 4 : 5} />
+          )}
           {presentHorses.length > 0 ? (
             <Text variant="caption">
               <Text variant="captionStrong">{formatCount(presentHorses.length, 'horse')}</Text> present

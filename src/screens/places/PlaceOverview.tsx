@@ -7,19 +7,19 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { PLACE_TYPE_LABELS } from '@/models/labels';
 import type { Place } from '@/models/records';
+import { useTheme } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import { PLACE_TYPE_ICONS } from '../shared/recordIcons';
 
-const TILE_SIZE = 72;
-
 /** The blocks above the tabs of Place detail. */
 export function PlaceOverview({ place }: { readonly place: Place }): ReactElement {
+  const { sizes } = useTheme();
   const { restorePlace } = usePlaceActions(place);
   return (
     <>
       <DetailHeader
-        leading={<IconTile {...PLACE_TYPE_ICONS[place.type]} shape="squircle" size={TILE_SIZE} />}
+        leading={<IconTile {...PLACE_TYPE_ICONS[place.type]} shape="squircle" size={sizes.tileHero} />}
         title={place.name}
         subtitle={joinDetails([PLACE_TYPE_LABELS[place.type], place.address])}
       >

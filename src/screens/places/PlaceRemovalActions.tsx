@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
@@ -24,6 +25,7 @@ export function PlaceRemovalActions({ place, onDeleted }: Props): ReactElement |
       {place.archived ? (
         <ListRow
           title="Restore place"
+          titleVariant="body"
           subtitle="It takes entries again."
           leading={<IconTile icon="archive-arrow-up-outline" tone="primary" />}
           onPress={restorePlace}
@@ -31,6 +33,7 @@ export function PlaceRemovalActions({ place, onDeleted }: Props): ReactElement |
       ) : (
         <ListRow
           title="Archive place"
+          titleVariant="body"
           subtitle={
             usage.hasMovements
               ? 'A place with movements cannot be deleted. Archived, it stays in the register.'
@@ -40,14 +43,7 @@ export function PlaceRemovalActions({ place, onDeleted }: Props): ReactElement |
           onPress={() => archivePlace(showPlace)}
         />
       )}
-      {!usage.hasMovements && (
-        <ListRow
-          title="Delete place"
-          titleTone="danger"
-          leading={<IconTile icon="trash-can-outline" tone="danger" />}
-          onPress={() => confirmDeletion(onDeleted)}
-        />
-      )}
+      {!usage.hasMovements && <DeleteRow label="Delete place" onPress={() => confirmDeletion(onDeleted)} />}
     </ListGroup>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ListRow } from '@/components/list/ListRow';
+import { FooterLinkRow } from '@/components/list/FooterLinkRow';
 import { useListHorsesQuery } from '@/store/horsesApi';
 import { useListPlacesQuery } from '@/store/placesApi';
 import { combineQueries } from '@/store/queryResult';
@@ -61,12 +60,9 @@ function ArchivedPlacesRow({ placeCount }: { readonly placeCount: number }): Rea
   const navigation = useNavigation();
   if (placeCount === 0) return null;
   return (
-    <ListRow
-      title={`Archived places (${placeCount})`}
-      titleVariant="body"
-      titleTone="neutral"
-      leading={<Icon name="archive-outline" size="md" tone="neutral" />}
-      hasChevron
+    <FooterLinkRow
+      label={`Archived places (${placeCount})`}
+      icon="archive-outline"
       onPress={() => navigation.navigate('ArchivedPlaces')}
     />
   );

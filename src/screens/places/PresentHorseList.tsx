@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { SectionHeader } from '@/components/SectionHeader';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { CheckboxRow } from '@/components/list/CheckboxRow';
 import { GroupedRow } from '@/components/list/GroupedRow';
+import { SelectionHeader } from '@/components/list/SelectionHeader';
 import type { HorseSelection } from '@/hooks/places/useHorseSelection';
 import type { HorseSummary } from '@/models/horse';
 import type { Place } from '@/models/records';
@@ -28,15 +28,6 @@ export function PresentHorseList({ place, horses, selection, header, onRecordEnt
   const styles = useStyles();
   const scrollProps = useScrollProps();
   const { selectedIds, isSelected, setSelected } = selection;
-  const areAllSelected = selectedIds.length === horses.length;
-  const toggleAllAction = {
-    label: areAllSelected ? 'Select none' : 'Select all',
-    onPress: () =>
-      setSelected(
-        horses.map(({ id }) => id),
-        !areAllSelected,
-      ),
-  };
 
   return (
     <FlatList
@@ -46,9 +37,10 @@ export function PresentHorseList({ place, horses, selection, header, onRecordEnt
         <>
           {header}
           {horses.length > 0 && (
-            <SectionHeader
-              title={`${selectedIds.length} selected`}
-              action={toggleAllAction}
+            <SelectionHeader
+              selectedIds={selectedIds}
+              listedIds={horses.map(({ id }) => id)}
+              onChange={setSelected}
               style={styles.selectionHeader}
             />
           )}

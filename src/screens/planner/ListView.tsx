@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ButtonAction } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ListRow } from '@/components/list/ListRow';
+import { FooterLinkRow } from '@/components/list/FooterLinkRow';
 import { useRowLimit } from '@/hooks/useRowLimit';
 import { buildOpenSections } from '@/selectors/plannerSections';
 import { useListOpenPlannedActsQuery } from '@/store/plannedActsApi';
@@ -45,12 +44,9 @@ export function ListView({ header, now, addAction }: Props): ReactElement {
           }
           ListFooterComponent={
             <View style={styles.footer}>
-              <ListRow
-                title="Done and skipped"
-                titleVariant="body"
-                titleTone="neutral"
-                leading={<Icon name="history" size="md" tone="neutral" />}
-                hasChevron
+              <FooterLinkRow
+                label="Done and skipped"
+                icon="history"
                 onPress={() => navigation.navigate('PlannerHistory')}
               />
             </View>
@@ -62,5 +58,5 @@ export function ListView({ header, now, addAction }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  footer: { paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { ButtonAction } from '@/components/Button';
+import { Button, type ButtonAction } from '@/components/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useNow } from '@/hooks/useNow';
 import { useRowLimit } from '@/hooks/useRowLimit';
@@ -35,10 +35,16 @@ export function PlanTab({ horse, header }: Props): ReactElement {
         <PlannedActList
           sections={[...buildOpenSections(openActs, now), ...buildHistorySections(finishedActs)]}
           now={now}
-          action={addAction}
           formatDetail={(act) => (act.status === 'planned' ? formatRepeat(act) : null)}
           onEndReached={() => raiseLimit(finishedActs)}
-          ListHeaderComponent={header}
+          ListHeaderComponent={
+            <>
+              {header}
+              {addAction && openActs.length + finishedActs.length > 0 && (
+                <Button {...addAction} variant="tonal" size="small" />
+              )}
+            </>
+          }
           ListEmptyComponent={
             <EmptyState
               isCompact

@@ -3,18 +3,21 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useScrollProps } from '@/components/layout/useScrollProps';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { GroupedRow } from '@/components/list/GroupedRow';
 import { ListRow } from '@/components/list/ListRow';
 import { usePlannedActActions } from '@/hooks/planner/usePlannedActActions';
 import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetPlannedActQuery } from '@/store/plannedActsApi';
+import { createThemedStyles } from '@/theme';
 import { formatCount } from '@/utils/text';
 
 import { PlannedActSummary } from './PlannedActSummary';
@@ -32,20 +35,16 @@ export function PlannedActDetailScreen({ route }: ScreenProps<'PlannedActDetail'
 
 function PlannedActDetail({ act }: { readonly act: PlannedActWithHorses }): ReactElement {
   const navigation = useNavigation();
+  const styles = useStyles();
   const scrollProps = useScrollProps();
   const { completeAct, skipAct, reopenAct, deleteAct } = usePlannedActActions();
 
-  const headerActions = (
-    <>
-      <IconButton icon="trash-can-outline" label="Delete act" onPress={() => deleteAct(act)} />
-      {act.status === 'planned' && (
-        <IconButton
-          icon="pencil-outline"
-          label="Edit act"
-          onPress={() => navigation.navigate('PlannedActEdit', { plannedActId: act.id })}
-        />
-      )}
-    </>
+  const editButton = act.status === 'planned' && (
+    <IconButton
+      icon="pencil-outline"
+      label="Edit act"
+      onPress={() => navigation.navigate('PlannedActEdit', { plannedActId: act.id })}
+    />
   );
   const footer =
     act.status === 'planned' ? (
@@ -60,7 +59,7 @@ function PlannedActDetail({ act }: { readonly act: PlannedActWithHorses }): Reac
     );
 
   return (
-    <Screen header={<StackHeader onBack={navigation.goBack} actions={headerActions} />} footer={footer}>
+    <Screen header={<StackHeader onBack={navigation.goBack} actions={editButton} />} footer={footer}>
       <FlatList
         {...scrollProps}
         data={act.horses}
@@ -69,6 +68,11 @@ function PlannedActDetail({ act }: { readonly act: PlannedActWithHorses }): Reac
             <PlannedActSummary act={act} />
             <SectionHeader title={formatCount(act.horses.length, 'horse')} />
           </>
+        }
+        ListFooterComponent={
+          <Card style={styles.deletion}>
+            <DeleteRow label="Delete act" onPress={() => deleteAct(act)} />
+          </Card>
         }
         renderItem={({ item: horse, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === act.horses.length - 1}>
@@ -85,3 +89,7 @@ function PlannedActDetail({ act }: { readonly act: PlannedActWithHorses }): Reac
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  deletion: { marginTop: spacing.lg },
+}));

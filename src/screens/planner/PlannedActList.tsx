@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SectionList, type SectionListProps } from 'react-native';
 
-import type { ButtonAction } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { GroupedRow } from '@/components/list/GroupedRow';
@@ -17,15 +16,12 @@ type Props = Pick<
   'sections' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
 > & {
   readonly now: Date;
-  /** Shown in the header of the first section. */
-  readonly action?: ButtonAction;
   /** Returns the text after a row's due time; by default, the names of its horses. */
   readonly formatDetail?: (act: Occurrence) => string | null;
 };
 
 export function PlannedActList({
   now,
-  action,
   formatDetail = formatShortHorseNames,
   ...listProps
 }: Props): ReactElement {
@@ -39,11 +35,7 @@ export function PlannedActList({
       {...listProps}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
-        <SectionHeader
-          title={section.title}
-          tone={section.kind === 'overdue' ? 'danger' : 'neutral'}
-          action={section.key === listProps.sections[0]?.key ? action : undefined}
-        />
+        <SectionHeader title={section.title} tone={section.kind === 'overdue' ? 'danger' : 'neutral'} />
       )}
       renderItem={({ item: act, index, section }) => (
         <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>

@@ -14,16 +14,16 @@ import { formatRepeat, getNextDueAt } from '@/models/planner/recurrence';
 import { formatReminderOffset } from '@/models/planner/reminderOffset';
 import type { PlannedAct } from '@/models/records';
 import { formatOverdue } from '@/selectors/plannedActText';
+import { useTheme } from '@/theme';
 import { formatDayHeading, formatRelativeDayInSentence, formatTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/text';
 
 import { getActIcon, getActTone, STATUS_BADGES } from './actAppearance';
 
-const HEADER_TILE_SIZE = 72;
-
 /** The title, status and schedule at the top of an act's screen. */
 export function PlannedActSummary({ act }: { readonly act: PlannedAct }): ReactElement {
   const navigation = useNavigation();
+  const { sizes } = useTheme();
   const now = useNow();
   const { careKind, doneCareActId } = act;
   const kindLabels = [PLANNED_ACT_CATEGORY_LABELS[act.category], careKind && CARE_KIND_LABELS[careKind]];
@@ -37,7 +37,7 @@ export function PlannedActSummary({ act }: { readonly act: PlannedAct }): ReactE
             icon={getActIcon(act).icon}
             tone={getActTone(act, now)}
             shape="squircle"
-            size={HEADER_TILE_SIZE}
+            size={sizes.tileHero}
           />
         }
         title={act.title}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useGetNotificationPrefsQuery } from '@/store/notificationsApi';
@@ -17,13 +17,13 @@ export function ReminderPermissionPrompt(): ReactElement | null {
     <Card>
       <ListRow
         title="Get reminders on this phone"
-        titleVariant="label"
-        leading={<Icon name="bell-ring-outline" size="md" tone="primary" />}
+        titleVariant="body"
+        leading={<IconTile icon="bell-ring-outline" tone="primary" />}
         action={
           <Button
             label="Allow"
             aria-label="Allow notifications"
-            variant="text"
+            variant="tonal"
             size="small"
             onPress={() => void requestPermission()}
           />

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useScrollProps } from '@/components/layout/useScrollProps';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { GroupedRow } from '@/components/list/GroupedRow';
 import { ListRow, type ListRowContentProps } from '@/components/list/ListRow';
 import { usePrescriptionActions } from '@/hooks/prescriptions/usePrescriptionActions';
@@ -18,6 +19,7 @@ import { useListHorsesQuery } from '@/store/horsesApi';
 import { useGetPrescriptionQuery } from '@/store/prescriptionsApi';
 import { createThemedStyles } from '@/theme';
 import { formatLongDate } from '@/utils/dateFormat';
+import { formatCount } from '@/utils/text';
 
 import { PrescriptionPages } from './PrescriptionPages';
 import { getCareActRowProps } from './linkRows';
@@ -86,19 +88,14 @@ function PrescriptionDetail({
         {...scrollProps}
         sections={[
           { title: 'Details', data: detailRows },
-          { title: horses.length === 1 ? 'Horse' : 'Horses', data: horseRows },
+          { title: formatCount(horses.length, 'horse'), data: horseRows },
         ]}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={<PrescriptionPages pages={prescription.pages} onRetry={retryUploads} />}
         ListFooterComponent={
-          <Button
-            label="Delete prescription"
-            icon="trash-can-outline"
-            variant="text"
-            tone="danger"
-            onPress={requestDeletion}
-            style={styles.deleteButton}
-          />
+          <Card style={styles.deletion}>
+            <DeleteRow label="Delete prescription" onPress={requestDeletion} />
+          </Card>
         }
         renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
         renderItem={({ item, index, section }) => (
@@ -112,5 +109,5 @@ function PrescriptionDetail({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  deleteButton: { marginTop: spacing.lg },
+  deletion: { marginTop: spacing.lg },
 }));

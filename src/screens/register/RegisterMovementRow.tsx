@@ -12,7 +12,7 @@ import { createThemedStyles } from '@/theme';
 import { formatDate, formatDayAndMonth, formatYear } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/text';
 
-import { NeedsReviewLine } from './NeedsReviewLine';
+import { NeedsReviewLine } from '../shared/NeedsReviewLine';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
 const DATE_COLUMN_WIDTH = 58;

@@ -7,8 +7,8 @@ import { formatMicrochip } from '@/models/horse';
 import type { PresentHorse } from '@/models/register/rows';
 import { formatDate, formatDateTime } from '@/utils/dateFormat';
 
-import { NeedsReviewLine } from './NeedsReviewLine';
 import { HorseAvatar } from '../shared/HorseAvatar';
+import { NeedsReviewLine } from '../shared/NeedsReviewLine';
 import { MOVEMENT_ICONS } from '../shared/recordIcons';
 
 type Props = { readonly horse: PresentHorse; readonly needsReview: boolean };

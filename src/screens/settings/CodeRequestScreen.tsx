@@ -61,7 +61,7 @@ export function CodeRequestScreen({
     <ActionBar>
       <Button
         label={buttonLabel}
-        variant={isDestructive ? 'danger' : 'filled'}
+        tone={isDestructive ? 'danger' : 'primary'}
         isLoading={isPending}
         isDisabled={!isConnected}
         onPress={() => runRequest(sendCode)}

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { useScrollProps } from '@/components/layout/useScrollProps';
+import { DeleteRow } from '@/components/list/DeleteRow';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { useSignOut } from '@/hooks/account/useSignOut';
@@ -80,13 +81,7 @@ export function SettingsScreen(): ReactElement {
                 leading={<IconTile icon="exit-to-app" />}
                 onPress={requestSignOut}
               />
-              <ListRow
-                title="Delete account"
-                titleVariant="body"
-                titleTone="danger"
-                leading={<IconTile icon="trash-can-outline" tone="danger" />}
-                onPress={() => navigation.navigate('DeleteAccount')}
-              />
+              <DeleteRow label="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
             </ListGroup>
             <Text variant="caption" tone="neutral" align="center" style={styles.version}>
               Equistre {appVersion}

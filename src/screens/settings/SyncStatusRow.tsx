@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { ListRow } from '@/components/list/ListRow';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useManualSync } from '@/hooks/account/useManualSync';
 import { useNow } from '@/hooks/useNow';
 import type { SyncState } from '@/storage/repositories/syncState';
@@ -13,8 +13,6 @@ import { formatRelativeDayInSentence, formatTime } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/text';
 
 import type { RecordIcon } from '../shared/recordIcons';
-
-const MIN_WIDTH_FOR_BUTTON_LABEL = 360;
 
 type Props = { readonly syncState: SyncState; readonly pendingCount: number };
 
@@ -26,7 +24,7 @@ function getStatusIcon(hasFailed: boolean, pendingCount: number): RecordIcon {
 
 export function SyncStatusRow({ syncState, pendingCount }: Props): ReactElement {
   const now = useNow();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const { isSyncing, startSync } = useManualSync();
   const { lastSyncedAt, failureCount } = syncState;
   const hasFailed = failureCount > 0;
@@ -45,7 +43,7 @@ export function SyncStatusRow({ syncState, pendingCount }: Props): ReactElement 
       }
       leading={<IconTile {...getStatusIcon(hasFailed, pendingCount)} />}
       action={
-        width < MIN_WIDTH_FOR_BUTTON_LABEL ? (
+        isNarrow ? (
           <IconButton {...buttonProps} icon="sync" color="primary" />
         ) : (
           <Button {...buttonProps} variant="tonal" size="small" />

@@ -18,15 +18,13 @@ import { HorsePickerSheet } from './HorsePickerSheet';
 type Props = {
   /** The key of the array of horse ids in Formik's values. */
   readonly name: string;
-  /** Called after the value is set, so it can set dependent fields. */
-  readonly onChange?: (horseIds: string[]) => void;
   /** Names the horses without offering to change them. */
   readonly isReadOnly?: boolean;
 };
 
 /** The card at the top of a form that names its horses and opens the searchable picker. */
-export function HorsePickerField({ name, onChange, isReadOnly = false }: Props): ReactElement {
-  const { value: horseIds, error, setValue } = useFormField<string[]>(name, onChange);
+export function HorsePickerField({ name, isReadOnly = false }: Props): ReactElement {
+  const { value: horseIds, error, setValue } = useFormField<string[]>(name);
   const { data: horses = [] } = useListHorsesQuery();
   const { data: places = [] } = useListPlacesQuery();
   const [isPicking, setIsPicking] = useState(false);

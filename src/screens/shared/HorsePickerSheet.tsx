@@ -3,12 +3,12 @@ import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SearchBar } from '@/components/SearchBar';
-import { SectionHeader } from '@/components/SectionHeader';
 import { BottomSheet } from '@/components/feedback/BottomSheet';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { CheckboxRow } from '@/components/list/CheckboxRow';
 import { GroupedRow } from '@/components/list/GroupedRow';
+import { SelectionHeader } from '@/components/list/SelectionHeader';
 import type { HorseSummary } from '@/models/horse';
 import type { Place } from '@/models/records';
 import { searchHorses } from '@/selectors/horseSearch';
@@ -32,21 +32,11 @@ export function HorsePickerSheet({ horses, places, initialHorseIds, onClose }: P
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set(initialHorseIds));
   const [query, setQuery] = useState('');
   const matches = searchHorses(horses, query);
-  const selectedHorses = horses.filter((horse) => selectedIds.has(horse.id));
-  const areAllSelected = matches.every((horse) => selectedIds.has(horse.id));
+  const orderedIds = horses.map((horse) => horse.id).filter((id) => selectedIds.has(id));
 
-  const closeSheet = (): void => onClose(selectedHorses.map((horse) => horse.id));
-  const toggleAllAction = {
-    label: areAllSelected ? 'Select none' : 'Select all',
-    onPress: () =>
-      setSelectedIds(
-        setMembership(
-          selectedIds,
-          matches.map((horse) => horse.id),
-          !areAllSelected,
-        ),
-      ),
-  };
+  const closeSheet = (): void => onClose(orderedIds);
+  const setSelected = (horseIds: readonly string[], isSelected: boolean): void =>
+    setSelectedIds((ids) => setMembership(ids, horseIds, isSelected));
 
   return (
     <BottomSheet
@@ -63,9 +53,10 @@ export function HorsePickerSheet({ horses, places, initialHorseIds, onClose }: P
           value={query}
           onChangeText={setQuery}
         />
-        <SectionHeader
-          title={`${selectedHorses.length} selected`}
-          action={matches.length > 0 ? toggleAllAction : undefined}
+        <SelectionHeader
+          selectedIds={orderedIds}
+          listedIds={matches.map((horse) => horse.id)}
+          onChange={setSelected}
         />
       </View>
       <FlatList
@@ -74,9 +65,13 @@ export function HorsePickerSheet({ horses, places, initialHorseIds, onClose }: P
         ListEmptyComponent={
           <EmptyState
             isCompact
-            illustration="horses"
+            illustration={query ? 'search' : 'horses'}
             title="No horses found"
-            message={query ? 'Try another name or number.' : 'Add one in the Horses tab first.'}
+            message={
+              query
+                ? 'Try another name, or part of an ID number or a microchip.'
+                : 'Add one in the Horses tab first.'
+            }
           />
         }
         renderItem={({ item: horse, index }) => (
@@ -87,7 +82,7 @@ export function HorsePickerSheet({ horses, places, initialHorseIds, onClose }: P
               subtitle={describeHorseStatus(horse, places)}
               leading={<HorseAvatar horse={horse} />}
               isChecked={selectedIds.has(horse.id)}
-              onChange={(isChecked) => setSelectedIds((ids) => setMembership(ids, [horse.id], isChecked))}
+              onChange={(isChecked) => setSelected([horse.id], isChecked)}
             />
           </GroupedRow>
         )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { StatusStrip } from '@/components/feedback/StatusStrip';
+import { IconText } from '@/components/IconText';
 import { selectIsConnected } from '@/store/syncActivitySlice';
 import { useCountPendingChangesQuery } from '@/store/syncApi';
 import { createThemedStyles } from '@/theme';
@@ -19,12 +19,19 @@ export function OfflineStrip(): ReactElement | null {
       ? `${formatCount(pendingCount, 'change')} saved on this phone`
       : 'You can keep recording';
   return (
-    <View style={styles.container}>
-      <StatusStrip icon="cloud-off-outline" message={`Offline · ${detail}`} />
+    <View style={styles.strip}>
+      <IconText icon="cloud-off-outline">{`Offline · ${detail}`}</IconText>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  container: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  strip: {
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));

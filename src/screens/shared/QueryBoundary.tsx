@@ -18,6 +18,7 @@ export function QueryBoundary<Data>({ query, listHeader, children }: Props<Data>
   const scrollProps = useScrollProps();
 
   if (query.data !== undefined && !query.isError) return children(query.data);
+  if (query.isError && !listHeader) return <ErrorState onRetry={query.refetch} />;
   return (
     <ScrollView {...scrollProps}>
       {listHeader}

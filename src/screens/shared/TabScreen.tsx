@@ -12,12 +12,11 @@ type Props = {
   readonly title: string;
   /** A button after the bell. */
   readonly action?: ReactNode;
-  readonly isScrollable?: boolean;
   readonly children: ReactNode;
 };
 
 /** The frame of a tab: its title, the bell with the unread count, and the offline notice. */
-export function TabScreen({ title, action, isScrollable, children }: Props): ReactElement {
+export function TabScreen({ title, action, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { data: unreadCount = 0 } = useCountUnreadNotificationsQuery();
 
@@ -39,7 +38,7 @@ export function TabScreen({ title, action, isScrollable, children }: Props): Rea
     </>
   );
   return (
-    <Screen hasTabBar header={header} isScrollable={isScrollable}>
+    <Screen hasTabBar header={header}>
       {children}
     </Screen>
   );

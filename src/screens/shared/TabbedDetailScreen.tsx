@@ -13,7 +13,7 @@ import { createThemedStyles, useTheme } from '@/theme';
 import { TabPanel } from './TabPanel';
 
 // The scroll offset at which the name in the summary has left the screen.
-const TITLE_OFFSET = 56;
+const TITLE_OFFSET = 32;
 
 type Props<Tab extends string> = {
   /** Shown in the bar once the summary has scrolled away. */
