@@ -5,6 +5,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DeleteRow } from '@/components/list/DeleteRow';
 import { useCareEditForm } from '@/hooks/care/useCareEditForm';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import type { CareActWithLinks } from '@/models/care/careAct';
 import { OLD_RECORD_WARNING } from '@/models/recordAge';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,7 +16,7 @@ import { HorsePickerField } from '../shared/HorsePickerField';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 
 export function CareEditScreen({ route }: ScreenProps<'CareEdit'>): ReactElement {
-  const query = useGetCareActQuery(route.params.careActId);
+  const query = useFreshQuery(useGetCareActQuery(route.params.careActId));
   return (
     <ScreenQueryBoundary query={query} recordName="care record">
       {(act) => <CareEditForm act={act} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { DeleteRow } from '@/components/list/DeleteRow';
 import { useDeleteHorse } from '@/hooks/horses/useDeleteHorse';
 import { useHorseForm } from '@/hooks/horses/useHorseForm';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import type { HorseWithStatus } from '@/models/horse';
 import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 import { useGetHorseQuery } from '@/store/horsesApi';
@@ -19,9 +19,11 @@ import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 
 export function HorseFormScreen({ route }: ScreenProps<'HorseForm'>): ReactElement {
   const { horseId, placeId } = route.params ?? {};
-  const query = useGetHorseQuery(horseId ?? skipToken);
+  return horseId ? <EditHorseScreen horseId={horseId} /> : <NewHorseForm placeId={placeId} />;
+}
 
-  if (!horseId) return <NewHorseForm placeId={placeId} />;
+function EditHorseScreen({ horseId }: { readonly horseId: string }): ReactElement {
+  const query = useFreshQuery(useGetHorseQuery(horseId));
   return (
     <ScreenQueryBoundary query={query} recordName="horse">
       {(horse) => <EditHorseForm horse={horse} />}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
 import { ChipsField } from '@/components/form/ChipsField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import { PLACE_TYPE_LABELS } from '@/models/labels';
 import { PLACE_TYPES, type Place } from '@/models/records';
 import type { ScreenProps, StackNavigation } from '@/navigation/routes';
@@ -23,9 +23,11 @@ const TYPE_OPTIONS = PLACE_TYPES.map((value) => ({
 
 export function PlaceFormScreen({ route }: ScreenProps<'PlaceForm'>): ReactElement {
   const placeId = route.params?.placeId;
-  const query = useGetPlaceQuery(placeId ?? skipToken);
+  return placeId ? <EditPlaceScreen placeId={placeId} /> : <PlaceForm />;
+}
 
-  if (!placeId) return <PlaceForm />;
+function EditPlaceScreen({ placeId }: { readonly placeId: string }): ReactElement {
+  const query = useFreshQuery(useGetPlaceQuery(placeId));
   return (
     <ScreenQueryBoundary query={query} recordName="place">
       {(place) => <PlaceForm place={place} />}

@@ -4,6 +4,7 @@ import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { usePageEditor } from '@/hooks/prescriptions/usePageEditor';
 import { usePrescriptionForm, type PrescriptionFormOptions } from '@/hooks/prescriptions/usePrescriptionForm';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import { useNow } from '@/hooks/useNow';
 import { toPrescriptionDetails } from '@/models/prescription';
 import type { ScreenProps } from '@/navigation/routes';
@@ -27,7 +28,7 @@ export function PrescriptionFormScreen({ navigation, route }: ScreenProps<'Presc
 }
 
 export function PrescriptionEditScreen({ navigation, route }: ScreenProps<'PrescriptionEdit'>): ReactElement {
-  const query = useGetPrescriptionQuery(route.params.prescriptionId);
+  const query = useFreshQuery(useGetPrescriptionQuery(route.params.prescriptionId));
   return (
     <ScreenQueryBoundary query={query} recordName="prescription">
       {(prescription) => (

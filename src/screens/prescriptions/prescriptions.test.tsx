@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/api/apiError';
+import { saveRecords } from '@/storage/records';
 import { buildCareAct, buildHorse, buildPrescription } from '@/test/builders';
 import { buildJpegBytes } from '@/test/fakes/images';
 import { flushUpdates, pressButton } from '@/test/renderApp';
@@ -35,11 +36,12 @@ async function openFormWithPages(pageCount: number, records: RecordSet = {}) {
 }
 
 async function openSyncedPrescription(uploadedKeys: string[] = []) {
-  const { serverAccount } = await renderHorseTab(horse, 'Prescriptions', {
+  const device = await renderHorseTab(horse, 'Prescriptions', {
     prescription: [syncedPrescription],
   });
-  uploadedKeys.forEach((key) => serverAccount.media.set(key, buildJpegBytes()));
+  uploadedKeys.forEach((key) => device.serverAccount.media.set(key, buildJpegBytes()));
   await pressButton(/^1 January 2026/);
+  return device;
 }
 
 describe('prescription camera', () => {
@@ -121,6 +123,20 @@ describe('prescription form', () => {
     await pressButton('Save prescription');
 
     expect(screen.getByRole('button', { name: /^Care record/ })).toHaveTextContent(/ProteqFlu-TeÉclair/);
+  });
+
+  it('opens with an edit that the previous screen does not show yet', async () => {
+    const { database } = await openSyncedPrescription();
+    const edited = { ...syncedPrescription, date: '2026-02-02' };
+    void database.write((transaction) => saveRecords(transaction, 'prescription', [edited]));
+    // The refresh is queued behind this read.
+    void database.read(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+
+    await pressButton('Edit prescription');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Date: 2 Feb 2026' })).toBeOnTheScreen();
   });
 
   it('removes a page from a saved prescription', async () => {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useProfileForm } from '@/hooks/account/useProfileForm';
+import { useFreshQuery } from '@/hooks/useFreshQuery';
 import type { Profile } from '@/models/records';
 import { useGetProfileQuery } from '@/store/profileApi';
 
@@ -12,7 +13,7 @@ import { VerifiedPhoneRow } from '../auth/VerifiedPhoneRow';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 
 export function AccountDetailsScreen(): ReactElement {
-  const query = useGetProfileQuery();
+  const query = useFreshQuery(useGetProfileQuery());
   return (
     <ScreenQueryBoundary query={query} recordName="profile">
       {(profile) => <AccountDetailsForm profile={profile} />}
