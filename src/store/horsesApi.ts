@@ -8,15 +8,9 @@ import {
 } from '@/storage/repositories/horses';
 
 import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { narrowQueryHook } from './queryResult';
 
-export const {
-  useListHorsesQuery,
-  useGetHorseQuery,
-  useFindHorseWithSameMicrochipQuery,
-  useLazyCountHorseRecordsQuery,
-  useSaveHorseMutation,
-  useDeleteHorseMutation,
-} = databaseApi.injectEndpoints({
+const horsesApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listHorses: build.query({
       queryFn: createReadFn(listHorses),
@@ -35,3 +29,12 @@ export const {
     deleteHorse: build.mutation({ queryFn: createWriteFn(deleteHorse) }),
   }),
 });
+
+export const useListHorsesQuery = narrowQueryHook(horsesApi.useListHorsesQuery);
+export const useGetHorseQuery = narrowQueryHook(horsesApi.useGetHorseQuery);
+export const {
+  useFindHorseWithSameMicrochipQuery,
+  useLazyCountHorseRecordsQuery,
+  useSaveHorseMutation,
+  useDeleteHorseMutation,
+} = horsesApi;

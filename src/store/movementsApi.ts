@@ -13,21 +13,11 @@ import {
 } from '@/storage/repositories/movements';
 
 import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { narrowQueryHook } from './queryResult';
 
 const providesTags = REGISTER_TAGS;
 
-export const {
-  useListConflictedHorseIdsQuery,
-  useListHorseMovementsQuery,
-  useListHorsesWithLatestMovementQuery,
-  useGetMovementWithHorseQuery,
-  useGetLastUsedPlaceIdQuery,
-  useListRecentCounterpartsQuery,
-  useRecordMovementsMutation,
-  useEditMovementMutation,
-  useDeleteMovementsMutation,
-  useInsertMissingMovementMutation,
-} = databaseApi.injectEndpoints({
+const movementsApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listConflictedHorseIds: build.query({ queryFn: createWriteFn(listConflictedHorseIds), providesTags }),
     listHorseMovements: build.query({ queryFn: createReadFn(listHorseMovements), providesTags }),
@@ -44,3 +34,16 @@ export const {
     insertMissingMovement: build.mutation({ queryFn: createWriteFn(insertMissingMovement) }),
   }),
 });
+
+export const useListConflictedHorseIdsQuery = narrowQueryHook(movementsApi.useListConflictedHorseIdsQuery);
+export const useListHorseMovementsQuery = narrowQueryHook(movementsApi.useListHorseMovementsQuery);
+export const {
+  useListHorsesWithLatestMovementQuery,
+  useGetMovementWithHorseQuery,
+  useGetLastUsedPlaceIdQuery,
+  useListRecentCounterpartsQuery,
+  useRecordMovementsMutation,
+  useEditMovementMutation,
+  useDeleteMovementsMutation,
+  useInsertMissingMovementMutation,
+} = movementsApi;

@@ -8,16 +8,9 @@ import {
 } from '@/storage/repositories/places';
 
 import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { narrowQueryHook } from './queryResult';
 
-export const {
-  useListPlacesQuery,
-  useGetPlaceQuery,
-  useGetPlaceUsageQuery,
-  useLazyGetPlaceUsageQuery,
-  useSavePlaceMutation,
-  useSetPlaceArchivedMutation,
-  useDeletePlaceMutation,
-} = databaseApi.injectEndpoints({
+const placesApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listPlaces: build.query({ queryFn: createReadFn(listPlaces), providesTags: REGISTER_TAGS }),
     getPlace: build.query({ queryFn: createReadFn(getPlace), providesTags: REGISTER_TAGS }),
@@ -27,3 +20,13 @@ export const {
     deletePlace: build.mutation({ queryFn: createWriteFn(deletePlace) }),
   }),
 });
+
+export const useListPlacesQuery = narrowQueryHook(placesApi.useListPlacesQuery);
+export const {
+  useGetPlaceQuery,
+  useGetPlaceUsageQuery,
+  useLazyGetPlaceUsageQuery,
+  useSavePlaceMutation,
+  useSetPlaceArchivedMutation,
+  useDeletePlaceMutation,
+} = placesApi;

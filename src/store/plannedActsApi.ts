@@ -16,23 +16,11 @@ import {
 } from '@/storage/repositories/plannedActs';
 
 import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { narrowQueryHook } from './queryResult';
 
 const providesTags = ['plannedAct', ...REGISTER_TAGS] as const;
 
-export const {
-  useGetPlannedActQuery,
-  useListOpenPlannedActsQuery,
-  useListOpenHealthActsQuery,
-  useListFinishedPlannedActsQuery,
-  useListHorseActsQuery,
-  useListCalendarActsQuery,
-  useHasPlannedActsQuery,
-  useSavePlannedActMutation,
-  useDeletePlannedActMutation,
-  useCompletePlannedActMutation,
-  useSkipPlannedActMutation,
-  useReopenPlannedActMutation,
-} = databaseApi.injectEndpoints({
+const plannedActsApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getPlannedAct: build.query({ queryFn: createReadFn(getPlannedAct), providesTags }),
     listOpenPlannedActs: build.query({ queryFn: createReadFn(listOpenPlannedActs), providesTags }),
@@ -48,3 +36,18 @@ export const {
     reopenPlannedAct: build.mutation({ queryFn: createWriteFn(reopenPlannedAct) }),
   }),
 });
+
+export const useListOpenPlannedActsQuery = narrowQueryHook(plannedActsApi.useListOpenPlannedActsQuery);
+export const useListHorseActsQuery = narrowQueryHook(plannedActsApi.useListHorseActsQuery);
+export const useListCalendarActsQuery = narrowQueryHook(plannedActsApi.useListCalendarActsQuery);
+export const useHasPlannedActsQuery = narrowQueryHook(plannedActsApi.useHasPlannedActsQuery);
+export const {
+  useGetPlannedActQuery,
+  useListOpenHealthActsQuery,
+  useListFinishedPlannedActsQuery,
+  useSavePlannedActMutation,
+  useDeletePlannedActMutation,
+  useCompletePlannedActMutation,
+  useSkipPlannedActMutation,
+  useReopenPlannedActMutation,
+} = plannedActsApi;

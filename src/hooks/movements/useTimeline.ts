@@ -9,8 +9,7 @@ import { useListPlacesQuery } from '@/store/placesApi';
 import { combineQueries, type QueryResult } from '@/store/queryResult';
 
 import { useNow } from '../useNow';
-
-const PAGE_SIZE = 100;
+import { ROW_PAGE_SIZE } from '../useRowLimit';
 
 interface Timeline {
   readonly items: readonly TimelineItem[];
@@ -23,7 +22,7 @@ interface Timeline {
 
 export function useTimeline(horseId: string): QueryResult<Timeline> {
   const now = useNow();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(ROW_PAGE_SIZE);
   // A conflict can be anywhere in the history, so a conflicted one is loaded whole.
   const isConflicted = useListConflictedHorseIdsQuery().data?.includes(horseId);
   const query = combineQueries({
@@ -42,7 +41,7 @@ export function useTimeline(horseId: string): QueryResult<Timeline> {
       history,
       places,
       loadMore: () => {
-        if (hasMore) setLimit(history.length + PAGE_SIZE);
+        if (hasMore) setLimit(history.length + ROW_PAGE_SIZE);
       },
     };
   }, [page, places, now]);

@@ -20,7 +20,10 @@ interface RegisterMovements extends QueryResult<readonly PlaceGroup<RegisterMove
 
 /** Returns the pages that are loaded so far, grouped by place. */
 export function useRegisterMovements(registerQuery: RegisterQuery): RegisterMovements {
-  const pagesQuery = useGetRegisterPagesInfiniteQuery(registerQuery);
+  const pagesQuery = useGetRegisterPagesInfiniteQuery(registerQuery, {
+    // A refresh that changes no row must not render the list again.
+    selectFromResult: ({ data, isError, hasNextPage }) => ({ data, isError, hasNextPage }),
+  });
   const query = combineQueries({ register: pagesQuery, places: useListPlacesQuery() });
   const { register, places } = query.data ?? {};
 
