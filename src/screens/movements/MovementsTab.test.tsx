@@ -101,6 +101,14 @@ describe('repairing a conflict', () => {
     expect(listTimelineTitles()).toEqual(['Entered River Meadow', 'Left Main Barn', 'Entered Main Barn']);
   });
 
+  it('gives no time range between two movements of the same minute', async () => {
+    await openHorseDetail(doubleEntry.map((movement) => ({ ...movement, at: '2027-01-01T08:00:00.000Z' })));
+
+    await pressButton('Add missing exit');
+
+    expect(screen.getByText(/^The same time as the movements/)).toBeOnTheScreen();
+  });
+
   it('deletes the extra entry', async () => {
     await openHorseDetail(doubleEntry);
 
