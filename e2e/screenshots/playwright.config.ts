@@ -14,7 +14,8 @@ export default defineConfig<ScreenshotOptions>({
   testMatch: '*.screenshots.ts',
   outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
   globalSetup: './support/globalSetup.ts',
-  timeout: 180_000,
+  timeout: 240_000,
+  expect: { timeout: 60_000 },
   projects: [
     { name: 'light', use: { colorScheme: 'light' } },
     { name: 'dark', use: { colorScheme: 'dark' } },

@@ -80,14 +80,15 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ opacities, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ opacities, sizes, spacing }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    // Unlike a full radius, this keeps the corners clear of a label on two lines.
+    borderRadius: sizes.button / 2,
   },
   large: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.lg },
   small: { gap: spacing.iconGap, paddingHorizontal: spacing.card },

@@ -55,6 +55,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.iconGap,
     minHeight: sizes.chip,
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.xs,
     borderWidth: sizes.border,
     borderColor: colors.border,
     borderRadius: radii.full,

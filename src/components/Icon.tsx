@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import { type ColorName, type Theme, type Tone, TONES, useTheme } from '@/theme';
+import { type ColorName, type Theme, type Tone, MAX_BAR_FONT_SCALE, TONES, useTheme } from '@/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -26,6 +26,9 @@ export function Icon({
       name={name}
       size={typeof size === 'number' ? size : iconSizes[size]}
       color={colors[color]}
+      // The named sizes below `lg` stand beside text, so they grow with it.
+      allowFontScaling={typeof size === 'string' && size !== 'lg'}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
     />
   );
 }

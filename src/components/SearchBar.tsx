@@ -6,24 +6,27 @@ import { createThemedStyles } from '@/theme';
 import { BareTextInput } from './BareTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useHasLargeText } from './useHasLargeText';
 
 type Props = {
   /** The accessible name, such as "Search horses". */
   readonly label: string;
-  readonly placeholder?: string;
+  /** With large text the shorter `label` replaces it. */
+  readonly placeholder: string;
   readonly value: string;
   readonly onChangeText: (text: string) => void;
 };
 
-export function SearchBar({ label, placeholder = label, value, onChangeText }: Props): ReactElement {
+export function SearchBar({ label, placeholder, value, onChangeText }: Props): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.bar}>
       <Icon name="magnify" size="md" tone="neutral" />
       <BareTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={hasLargeText ? label : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -23,8 +23,9 @@ export function SegmentedControl<Value extends ChoiceValue>({
   role = 'tablist',
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const isCompact = width / options.map((option) => option.label).join(' ').length < MIN_WIDTH_PER_CHARACTER;
+  const { width, fontScale } = useWindowDimensions();
+  const characterCount = options.map((option) => option.label).join(' ').length;
+  const isCompact = width / fontScale / characterCount < MIN_WIDTH_PER_CHARACTER;
 
   return (
     <View role={role} aria-label={label} style={styles.track}>

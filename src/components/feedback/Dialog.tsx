@@ -38,7 +38,7 @@ export function Dialog({
   return (
     <Overlay label={title} position="center" onDismiss={onCancel}>
       <Card style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+        <ScrollView persistentScrollbar alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text role="heading" variant="heading">
             {title}
           </Text>

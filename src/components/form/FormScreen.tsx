@@ -2,6 +2,7 @@ import type { FormikContextType } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../Button';
+import { useHasLargeText } from '../useHasLargeText';
 import { FormErrorBanner } from './FormErrorBanner';
 import { FormScrollView } from './FormScrollView';
 import { ActionBar } from '../layout/ActionBar';
@@ -16,7 +17,7 @@ type Props<Values> = {
   readonly submitLabel: string;
   /** A failure that belongs to no field. */
   readonly submitError?: string | null;
-  /** A button before the submit button, such as "Save and add another". */
+  /** A button before the submit button, such as "Save and add another". With large text it scrolls. */
   readonly secondaryButton?: ReactNode;
   readonly children: ReactNode;
 };
@@ -30,12 +31,13 @@ export function FormScreen<Values>({
   secondaryButton,
   children,
 }: Props<Values>): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Screen
       header={<StackHeader title={title} backVariant="close" onBack={onClose} />}
       footer={
         <ActionBar>
-          {secondaryButton}
+          {!hasLargeText && secondaryButton}
           <Button label={submitLabel} isLoading={formik.isSubmitting} onPress={formik.handleSubmit} />
         </ActionBar>
       }
@@ -43,6 +45,7 @@ export function FormScreen<Values>({
       <FormScrollView formik={formik}>
         {submitError ? <FormErrorBanner title={submitError} /> : null}
         {children}
+        {hasLargeText && secondaryButton}
       </FormScrollView>
     </Screen>
   );

@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   controls: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   frame: { flex: 1 },
-  input: { flex: 1, minHeight: sizes.input, paddingHorizontal: spacing.card },
+  input: { flex: 1, minHeight: sizes.input, paddingHorizontal: spacing.card, paddingVertical: spacing.md },
   multiline: { minHeight: sizes.multilineInput, paddingVertical: spacing.card, textAlignVertical: 'top' },
   suffix: { paddingRight: spacing.card },
 }));

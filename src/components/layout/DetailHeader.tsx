@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 import { Text } from '../Text';
 import { useHasLargeText } from '../useHasLargeText';
 
-// A longer title would fill more than two lines of the large type.
+// A longer title would fill more than two lines of the large type beside the picture.
 const MAX_LARGE_TITLE_LENGTH = 24;
 
 type Props = {
@@ -28,8 +28,7 @@ export function DetailHeader({ leading, title, subtitle, children }: Props): Rea
       <View style={styles.lines}>
         <Text
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          variant={title.length > MAX_LARGE_TITLE_LENGTH && !hasLargeText ? 'heading' : 'title'}
         >
           {title}
         </Text>

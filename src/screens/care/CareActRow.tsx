@@ -26,7 +26,7 @@ export function CareActRow({ act, onPress }: Props): ReactElement {
       onPress={onPress}
     >
       {details ? (
-        <Text variant="caption" tone="neutral" numberOfLines={1}>
+        <Text variant="caption" tone="neutral">
           {details}
         </Text>
       ) : null}
