@@ -4,8 +4,8 @@ import { toDateString } from '@/utils/dates';
 import { collapseWhitespace, sanitizeText } from '@/utils/text';
 
 // The server enforces the same limits.
-export const MAX_TEXT_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_TEXT_LENGTH = 200;
+const MAX_NOTE_LENGTH = 2000;
 
 /** A rule violation that a form shows under `field`. `message` is shown to the keeper. */
 export class ValidationError extends Error {

@@ -11,7 +11,7 @@ import { insertRecords, type RecordSet } from './testDatabase';
 const renderedDevices: TestDevice[] = [];
 
 /** The fake clock's time at the start of each screen test: 9 January 2027, 09:41 in Paris. */
-export const TEST_NOW = new Date('2027-01-09T08:41:00.000Z');
+const TEST_NOW = new Date('2027-01-09T08:41:00.000Z');
 
 beforeEach(() => {
   jest.useFakeTimers({ now: TEST_NOW });

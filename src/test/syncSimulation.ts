@@ -14,7 +14,6 @@ import { createInMemorySyncStore } from '../../dev/inMemoryApi/syncStore';
 
 const INITIAL_EPOCH = 'initial';
 
-export type SimulatedServer = ReturnType<typeof createSimulatedServer>;
 export type SimulatedDevice = Awaited<ReturnType<typeof createSimulatedDevice>>;
 
 /** A sync API whose requests and responses can each be held in transit, then delivered or lost. */

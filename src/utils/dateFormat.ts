@@ -46,7 +46,7 @@ export const formatMonth = createFormatter({ month: 'long' });
 /** "2026" */
 export const formatYear = createFormatter({ year: 'numeric' });
 /** "Wednesday" */
-export const formatWeekday = createFormatter({ weekday: 'long' });
+const formatWeekday = createFormatter({ weekday: 'long' });
 /** "W" */
 export const formatWeekdayInitial = createFormatter({ weekday: 'narrow' });
 /** "09:41" */

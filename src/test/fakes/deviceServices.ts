@@ -16,8 +16,6 @@ import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSharing } from './sharing';
 import { createFakePushService } from '../../../dev/fakePushService';
 
-export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;
-
 /** One in-memory device: every service except `api`, with controls and recordings for tests. */
 export function createFakeDeviceServices() {
   const files = createFakeFiles();
