@@ -77,7 +77,7 @@ export function groupOccurrencesByDay(
 ): Map<DateString, Occurrence[]> {
   const nowTimestamp = now.toISOString();
   const occurrences: Occurrence[] = acts.filter(({ dueAt }) => dueAt >= range.start && dueAt <= range.end);
-  for (const act of acts.filter(({ status }) => status === 'planned')) {
+  for (const act of acts.filter(({ status, hasSuccessor }) => status === 'planned' && !hasSuccessor)) {
     let dueAt = getNextDueAt(act.dueAt, act);
     while (dueAt && dueAt <= range.end) {
       if (dueAt >= range.start && dueAt >= nowTimestamp)

@@ -11,6 +11,8 @@ export type PlannedActHorse = Pick<Horse, 'id' | 'name' | 'colour' | 'photoKey'>
 export interface PlannedActWithHorses extends PlannedAct {
   /** Sorted by name. Unlike `horseIds`, it omits deleted horses and, while the act is planned, deceased ones. */
   readonly horses: readonly PlannedActHorse[];
+  /** Set for the calendar: a reopened act whose next occurrence is stored must not project repeats. */
+  readonly hasSuccessor?: boolean;
 }
 
 /** What a row of the horse list shows of the horse's earliest planned act. */

@@ -27,13 +27,17 @@ export function getNextDueAt(dueAt: Timestamp, { repeatUnit, repeatEvery }: Repe
 export function buildSuccessor(act: PlannedActDraft): PlannedActDraft | null {
   const dueAt = getNextDueAt(act.dueAt, act);
   if (!dueAt) return null;
-  return { ...act, id: deriveId(act.id, 'successor'), dueAt, status: 'planned', doneCareActId: null };
+  return { ...act, id: getSuccessorId(act.id), dueAt, status: 'planned', doneCareActId: null };
 }
 
 /** Returns the copy of `act` that stays planned for `horseIds` when it is finished without them. */
 export function buildRemainder(act: PlannedActDraft, horseIds: string[]): PlannedActDraft | null {
   if (horseIds.length === 0) return null;
   return { ...act, id: deriveId(act.id, [...horseIds].sort().join()), horseIds };
+}
+
+export function getSuccessorId(plannedActId: string): string {
+  return deriveId(plannedActId, 'successor');
 }
 
 function deriveId(plannedActId: string, key: string): string {

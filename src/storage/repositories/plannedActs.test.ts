@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildSuccessor } from '@/models/planner/recurrence';
+import { groupOccurrencesByDay } from '@/selectors/plannerSections';
 import {
   APOLLO,
   BIJOU,
@@ -7,6 +9,7 @@ import {
   buildActDueAt,
   buildDeathRecords,
   buildPlannerRecords,
+  WEEKLY,
 } from '@/test/plannerRecords';
 import { createTestDatabase } from '@/test/testDatabase';
 
@@ -127,6 +130,17 @@ describe('listCalendarActs', () => {
     );
 
     expect(openActs).toMatchObject([apolloAct, sharedAct]);
+  });
+
+  it('yields each repeat once when a reopened act still has its successor', async () => {
+    const reopenedAct = buildActDueAt('2027-01-10T08:00', WEEKLY);
+    const successor = { ...reopenedAct, ...buildSuccessor(reopenedAct) };
+    const database = await createTestDatabase(buildPlannerRecords(reopenedAct, successor));
+    const range = { ...query, end: '2027-01-25T00:00:00.000Z' };
+
+    const { openActs } = await database.read((reader) => listCalendarActs(reader, range));
+
+    expect(groupOccurrencesByDay(openActs, range, new Date(range.start)).get('2027-01-24')).toHaveLength(1);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { PlannedActDetails, PlannedActHorse, PlannedActWithHorses } from '@/models/planner/plannedAct';
+import { getSuccessorId } from '@/models/planner/recurrence';
 import type { CareKind } from '@/models/records';
 import type { SqlValue } from '@/services/sqlite';
 import { groupBy } from '@/utils/collections';
@@ -118,10 +119,25 @@ export async function listCalendarActs(
 ): Promise<PlannedActLists> {
   const openClauses = "WHERE status = 'planned' AND dueAt <= max(?, ?) ORDER BY dueAt, id";
   const finishedClauses = "WHERE status != 'planned' AND dueAt BETWEEN ? AND ?";
+  const openActs = await selectPlannedActs(reader, openClauses, [end, endOfToday]);
   return {
-    openActs: await selectPlannedActs(reader, openClauses, [end, endOfToday]),
+    openActs: await markActsWithSuccessor(reader, openActs),
     finishedActs: await selectPlannedActs(reader, finishedClauses, [start, end]),
   };
+}
+
+async function markActsWithSuccessor(
+  reader: SqlReader,
+  acts: readonly PlannedActWithHorses[],
+): Promise<PlannedActWithHorses[]> {
+  const successorIds = acts.filter((act) => act.repeatUnit).map(({ id }) => [id, getSuccessorId(id)]);
+  const rows = await reader.getAll<{ id: string }>(
+    `SELECT link.key AS id FROM json_each(?) AS link
+     CROSS JOIN planned_acts AS successor ON successor.id = link.value AND successor.deleted = 0`,
+    [JSON.stringify(Object.fromEntries(successorIds))],
+  );
+  const ids = new Set(rows.map(({ id }) => id));
+  return acts.map((act) => ({ ...act, hasSuccessor: ids.has(act.id) }));
 }
 
 /** Returns whether any act exists, whatever its status. */
