@@ -1,4 +1,4 @@
-import { openTab } from '../support/app';
+import { getText, openTab } from '../support/app';
 import { openHorse, pressButton } from './support/actions';
 import { captureScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
@@ -38,6 +38,7 @@ test('camera and uploads', async ({ page, context }) => {
   await context.setOffline(true);
   await pressButton(page, 'Add a prescription');
   await pressButton(page, 'Take photo');
+  await getText(page, '1 page').waitFor();
   await pressButton(page, 'Take photo');
   await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
   await captureScreen(page, 'camera', '2 pages');
