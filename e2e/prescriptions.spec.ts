@@ -88,6 +88,7 @@ test.describe('with the camera allowed', () => {
     const getPhotoWidth = async () => (await getPagePhoto(page, 1).boundingBox())?.width;
     await signInAndOpenCamera(page);
     await getButton(page, 'Take photo').click();
+    await expect(getText(page, '1 page')).toBeVisible();
     await getButton(page, 'Take photo').click();
     await savePrescription(page);
     await getButton(page, 'Page 1, Saved').click();
