@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FormikValues } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useDialog } from '@/components/feedback/DialogProvider';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 
 import { useForm, type Form, type FormOptions } from './useForm';
 
@@ -26,8 +27,12 @@ export function useScreenForm<Values extends FormikValues, Output>({
 }: ScreenFormOptions<Values, Output>): ScreenForm<Values> {
   const navigation = useNavigation();
   const { confirmAction } = useDialog();
+  const { hideSnackbar } = useSnackbar();
   // Formik replaces its values object on every edit, so identity tells whether anything is unsaved.
   const savedValuesRef = useRef<Values | null>(null);
+
+  // The previous save's snackbar would cover this form's fields, and a stray tap could undo that save.
+  useEffect(hideSnackbar, [hideSnackbar]);
 
   const form = useForm<Values, Output>({
     ...options,

@@ -200,3 +200,16 @@ describe('quick fixes', () => {
     expect(screen.getByText('Éclair left Main Barn')).toBeOnTheScreen();
   });
 });
+
+describe('consecutive forms', () => {
+  it('hides the previous Undo when another form opens', async () => {
+    await openHorseDetail(absentHistory);
+    await pressButton('Record entry');
+    await pressButton('Save entry');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressButton('Record exit');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
