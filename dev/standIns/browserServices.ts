@@ -1,4 +1,5 @@
 import type { BackgroundTaskService } from '@/services/backgroundTask';
+import { createImageService } from '@/services/native/images';
 import { createPortableServices } from '@/services/native/portableServices';
 import type { PermissionStatus } from '@/services/permission';
 import type { SecureStorage } from '@/services/secureStorage';
@@ -54,6 +55,8 @@ export function createBrowserServices(apiUrl: string): Services {
     documents: createBrowserDocuments(),
     files: createBrowserFiles(),
     haptics: { playFeedback: () => undefined },
+    // A browser keeps picked and compressed images in memory, so no failure here is a full disk.
+    images: createImageService((write) => write()),
     notifications: createBrowserNotifications(notificationPermission),
     openSettings: async () => {
       void presentSheet({ type: 'settings', notificationPermission }).then(emitForeground);

@@ -1,6 +1,7 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { DiskFullError, UnreadableImageError } from '../errors';
+import { detectDiskFull } from './fileSystem';
 import { createImageService } from './images';
 
 const mockManipulate = jest.fn();
@@ -17,7 +18,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-const images = createImageService();
+const images = createImageService(detectDiskFull);
 
 function buildSelection(uris: string[]) {
   return { canceled: false as const, assets: uris.map((uri) => ({ uri, width: 1, height: 1 })) };

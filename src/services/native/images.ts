@@ -10,12 +10,14 @@ import { createSerialQueue } from '@/utils/concurrency';
 
 import { UnreadableImageError } from '../errors';
 import { assertSelectionLimit, type ImageService } from '../images';
-import { detectDiskFull } from './fileSystem';
 
 const MAX_EDGE_PIXELS = 2000;
 const JPEG_QUALITY = 0.7;
 
-export function createImageService(): ImageService {
+/** Runs `write`, and replaces its error with a `DiskFullError` if a full disk caused it. */
+type DiskFullDetector = <Result>(write: () => Promise<Result>) => Promise<Result>;
+
+export function createImageService(detectDiskFull: DiskFullDetector): ImageService {
   // Images are decoded at full size, so decoding several at once can exhaust memory.
   const enqueueTask = createSerialQueue();
   return {
@@ -30,7 +32,7 @@ export function createImageService(): ImageService {
       const result = await getPendingResultAsync();
       return result && 'assets' in result ? getSelectedUris(result) : [];
     },
-    compressImage: (uri) => enqueueTask(() => compressImage(uri)),
+    compressImage: (uri) => enqueueTask(() => compressImage(uri, detectDiskFull)),
   };
 }
 
@@ -53,7 +55,7 @@ function getSelectedUris({ assets }: ImagePickerResult): string[] {
 }
 
 /** Small images are re-encoded too, because that is what removes EXIF and GPS data. */
-async function compressImage(uri: string): Promise<string> {
+async function compressImage(uri: string, detectDiskFull: DiskFullDetector): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const image = await renderWithinMaxEdge(context)
     .catch((error: unknown) => {

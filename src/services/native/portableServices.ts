@@ -10,7 +10,6 @@ import type { Services } from '../services';
 import { createWebSocketPush } from '../webSocketPush';
 import { createAppStateService } from './appState';
 import { createCameraPermission } from './camera';
-import { createImageService } from './images';
 import { createNetworkService } from './network';
 import { createDatabaseService } from './sqlite';
 
@@ -22,7 +21,6 @@ type PortableServices = Pick<
   | 'camera'
   | 'createId'
   | 'databases'
-  | 'images'
   | 'network'
   | 'push'
   | 'regionCode'
@@ -38,7 +36,6 @@ export function createPortableServices(apiUrl: string, secureStorage: SecureStor
     camera: createCameraPermission(),
     createId: randomUUID,
     databases: createDatabaseService(),
-    images: createImageService(),
     network: createNetworkService(),
     regionCode: getLocales()[0].regionCode,
     secureStorage,
