@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildHorse } from '@/test/builders';
 
-import { getButton, getText, openTab, signIn, signInWithRecords } from './support/app';
+import { getButton, getText, openTab, signIn, signInWithRecords, takePhoto } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const PAGE_FILES = ['server/dev/demo/pages/abscess.jpg', 'server/dev/demo/pages/aftercare.jpg'];
@@ -87,9 +87,9 @@ test.describe('with the camera allowed', () => {
   test('photographed pages zoom on a double tap and turn on a swipe', async ({ page }) => {
     const getPhotoWidth = async () => (await getPagePhoto(page, 1).boundingBox())?.width;
     await signInAndOpenCamera(page);
-    await getButton(page, 'Take photo').click();
+    await takePhoto(page);
     await expect(getText(page, '1 page')).toBeVisible();
-    await getButton(page, 'Take photo').click();
+    await takePhoto(page);
     await savePrescription(page);
     await getButton(page, 'Page 1, Saved').click();
     await expectPageToLoad(page, 1);

@@ -1,4 +1,4 @@
-import { getText, openTab } from '../support/app';
+import { getText, openTab, takePhoto } from '../support/app';
 import { openHorse, pressButton } from './support/actions';
 import { captureScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
@@ -37,9 +37,9 @@ test('camera and uploads', async ({ page, context }) => {
   await context.grantPermissions(['camera']);
   await context.setOffline(true);
   await pressButton(page, 'Add a prescription');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await getText(page, '1 page').waitFor();
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
   await captureScreen(page, 'camera', '2 pages');
   await pressButton(page, 'Done');

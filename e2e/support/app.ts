@@ -24,6 +24,14 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** In a browser, expo-camera reports that it is ready before its video has a frame to capture. */
+export async function takePhoto(page: Page) {
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await getButton(page, 'Take photo').click();
+}
+
 export async function launchApp(page: Page) {
   await page.goto(`/?apiPort=${API_PORT}`);
 }
