@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, type Theme, type Tone, MAX_BAR_FONT_SCALE, TONES, useTheme } from '@/theme';
 
@@ -13,7 +13,7 @@ type Props = {
 };
 
 /** Hidden from screen readers: the text or control beside an icon carries its meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 'lg',
   tone,
@@ -31,4 +31,4 @@ export function Icon({
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
     />
   );
-}
+});

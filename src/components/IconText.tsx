@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, type Tone, useTheme } from '@/theme';
@@ -14,7 +14,12 @@ type Props = {
 };
 
 /** A caption led by a small icon. */
-export function IconText({ icon, tone = 'neutral', numberOfLines, children }: Props): ReactElement {
+export const IconText = memo(function IconText({
+  icon,
+  tone = 'neutral',
+  numberOfLines,
+  children,
+}: Props): ReactElement {
   const { iconSizes, typography } = useTheme();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -28,7 +33,7 @@ export function IconText({ icon, tone = 'neutral', numberOfLines, children }: Pr
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.xs },
