@@ -1,6 +1,15 @@
 import type { DocumentFile, DocumentService } from '@/services/documents';
+import { DiskFullError, PrintTimeoutError } from '@/services/errors';
+
+/** Throws the phone's error that localStorage's `documents.failure` names, since a browser has neither. */
+function throwSimulatedFailure(): void {
+  const failure = localStorage.getItem('documents.failure');
+  if (failure === 'diskFull') throw new DiskFullError();
+  if (failure === 'printTimeout') throw new PrintTimeoutError(0);
+}
 
 function createFile(text: string, fileName: string, mimeType: string): DocumentFile {
+  throwSimulatedFailure();
   const blob = new Blob([text], { type: `${mimeType};charset=utf-8` });
   return { uri: URL.createObjectURL(blob), fileName, mimeType };
 }
