@@ -24,10 +24,10 @@ describe('describeHorse', () => {
     expect(describeHorse({ ...buildHorse(), ...initialStatus }, NOW)).toBe('Gelding');
   });
 
-  it('gives a deceased horse’s age at its death', () => {
+  it('gives a deceased horse’s birth year instead of an age', () => {
     const horse = { ...buildHorse({ birthDate: '2017-05-01' }), ...deceasedStatus };
 
-    expect(describeHorse(horse, NOW)).toBe('Gelding · 3 years');
+    expect(describeHorse(horse, NOW)).toBe('Gelding · Born 2017');
   });
 });
 

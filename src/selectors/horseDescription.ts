@@ -1,13 +1,18 @@
 import type { HorseRecordCounts, HorseStatus, HorseWithStatus } from '@/models/horse';
 import { HORSE_SEX_LABELS } from '@/models/labels';
 import { formatAge } from '@/utils/dateFormat';
+import { parseDateString } from '@/utils/dates';
 import { formatCount, formatNameList, joinDetails } from '@/utils/text';
 
-/** Returns, for example, "Gelding · 9 years · Selle Français". A deceased horse's age stops at its death. */
+function describeAge({ birthDate, isDeceased }: HorseWithStatus, now: Date): string | null {
+  if (!birthDate) return null;
+  // The age at death is unknown: the last exit of a horse that died while away predates its death.
+  return isDeceased ? `Born ${parseDateString(birthDate).getFullYear()}` : formatAge(birthDate, now);
+}
+
+/** Returns, for example, "Gelding · 9 years · Selle Français". */
 export function describeHorse(horse: HorseWithStatus, now: Date): string {
-  const diedAt = horse.isDeceased ? horse.lastMovementAt : null;
-  const age = horse.birthDate && formatAge(horse.birthDate, diedAt ?? now);
-  return joinDetails([HORSE_SEX_LABELS[horse.sex], age, horse.breed]);
+  return joinDetails([HORSE_SEX_LABELS[horse.sex], describeAge(horse, now), horse.breed]);
 }
 
 /** Returns the message of the dialog that confirms a horse's deletion. */

@@ -26,7 +26,7 @@ describe('describePresence', () => {
     ['Not present', { lastPlaceId: null, lastMovementAt: null }],
     ['Not present since 3 Oct 2020', {}],
     ['Main Barn since 3 Oct 2020', { currentPlaceId: BARN.id }],
-    ['Deceased · 3 Oct 2020', { isDeceased: true }],
+    ['Deceased · left 3 Oct 2020', { isDeceased: true }],
   ])('returns "%s"', (expectedText, overrides) => {
     expect(describePresence(buildStatus(overrides), PLACES, RULE_CONTEXT.now)).toBe(expectedText);
   });

@@ -15,7 +15,7 @@ export function describeHorseStatus(status: HorseStatus, places: readonly Place[
 /** The short form for a badge, for example "River Meadow since today". */
 export function describePresence(status: HorseStatus, places: readonly Place[], now: Date): string {
   if (!status.lastMovementAt) return 'Not present';
-  if (status.isDeceased) return `Deceased · ${formatDate(status.lastMovementAt)}`;
+  if (status.isDeceased) return `Deceased · left ${formatDate(status.lastMovementAt)}`;
   const placeName = places.find(({ id }) => id === status.currentPlaceId)?.name;
   return `${placeName ?? 'Not present'} since ${formatRelativeDayInSentence(status.lastMovementAt, now)}`;
 }

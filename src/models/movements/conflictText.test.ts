@@ -25,8 +25,8 @@ describe('describeConflict', () => {
     [
       'an entry after a death',
       [buildEntry(BARN), buildExit(BARN, { reason: 'death' }), buildEntry(MEADOW)],
-      'Éclair died at Main Barn on 2 Jan 2027, 09:00, then entered River Meadow on 3 Jan 2027, 09:00. ' +
-        'Nothing can follow a death.',
+      'Éclair was recorded as deceased on leaving Main Barn on 2 Jan 2027, 09:00, ' +
+        'then entered River Meadow on 3 Jan 2027, 09:00. Nothing can follow a death.',
     ],
     [
       'an exit at the start',

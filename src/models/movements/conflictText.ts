@@ -15,7 +15,7 @@ const CAUSES: Readonly<Record<ConflictCode, string>> = {
 
 function getVerb({ type, reason }: MovementDraft): string {
   if (reason === 'birth') return 'was born at';
-  if (reason === 'death') return 'died at';
+  if (reason === 'death') return 'was recorded as deceased on leaving';
   return type === 'entry' ? 'entered' : 'left';
 }
 

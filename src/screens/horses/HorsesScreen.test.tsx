@@ -118,7 +118,7 @@ describe('Horse detail', () => {
 
     await pressButton(/^Ulysse/);
 
-    expect(screen.getByText('Deceased · 2 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Deceased · left 2 Jan 2027')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Record entry' })).toBeNull();
   });
 });
