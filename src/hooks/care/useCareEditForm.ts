@@ -8,7 +8,7 @@ import {
   type CareFormOutput,
   type CareFormValues,
 } from '@/models/care/careForm';
-import { isOldRecord, OLD_RECORD_WARNING } from '@/models/recordAge';
+import { isOldRecord, OLD_RECORD_DIALOG, OLD_RECORD_WARNING } from '@/models/recordAge';
 import { formatCareTitle } from '@/selectors/careText';
 import { useDeleteCareActMutation, useSaveCareMutation } from '@/store/careApi';
 import { formatDate } from '@/utils/dateFormat';
@@ -18,7 +18,6 @@ import { useNow } from '../useNow';
 import { useScreenForm, type ScreenForm } from '../useScreenForm';
 
 interface CareEditForm extends ScreenForm<CareFormValues> {
-  readonly isOld: boolean;
   readonly requestDeletion: () => void;
 }
 
@@ -33,6 +32,7 @@ export function useCareEditForm(act: CareActWithLinks): CareEditForm {
   const form = useScreenForm<CareFormValues, CareFormOutput>({
     initialValues: toCareFormValues(act),
     schema: careFormSchema,
+    confirmSubmit,
     onSubmit: async (output) => {
       await saveCare({ ...output, id: act.id }).unwrap();
       showSuccess('Care record saved');
@@ -40,13 +40,16 @@ export function useCareEditForm(act: CareActWithLinks): CareEditForm {
     },
   });
 
+  async function confirmSubmit(): Promise<boolean> {
+    const changesOldRecord = isOld && form.formProps.formik.dirty;
+    return !changesOldRecord || confirmAction(OLD_RECORD_DIALOG);
+  }
+
   async function confirmAndDelete(): Promise<void> {
     const consequence = `“${formatCareTitle(act)}” (${formatDate(act.date)}) will be removed from the care log and from exports.`;
     const isConfirmed = await confirmAction({
       title: 'Delete this care record?',
-      message: isOld
-        ? `${consequence}\n\n${OLD_RECORD_WARNING.title}. ${OLD_RECORD_WARNING.message}`
-        : consequence,
+      message: isOld ? `${consequence}\n\n${OLD_RECORD_WARNING}` : consequence,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -57,5 +60,5 @@ export function useCareEditForm(act: CareActWithLinks): CareEditForm {
     navigation.goBack();
   }
 
-  return { ...form, isOld, requestDeletion: () => runAction(confirmAndDelete) };
+  return { ...form, requestDeletion: () => runAction(confirmAndDelete) };
 }

@@ -11,7 +11,7 @@ import { findAdjacentMovements, type HorseWithHistory, type MovementDraft } from
 import { describeMovement, getPlaceName } from '@/models/movements/movementText';
 import { listReasons } from '@/models/movements/reasons';
 import { describeViolation } from '@/models/movements/violationText';
-import { isOldRecord, OLD_RECORD_WARNING } from '@/models/recordAge';
+import { isOldRecord, OLD_RECORD_DIALOG } from '@/models/recordAge';
 import type { Place } from '@/models/records';
 import { useEditMovementMutation } from '@/store/movementsApi';
 
@@ -80,8 +80,7 @@ export function useMovementEditForm(
     const changesOldRecord = horse.history.some(
       (stored) => changedIds.includes(stored.id) && isOldRecord(stored.at, now),
     );
-    if (changesOldRecord && !(await confirmAction({ ...OLD_RECORD_WARNING, confirmLabel: 'Save anyway' })))
-      return false;
+    if (changesOldRecord && !(await confirmAction(OLD_RECORD_DIALOG))) return false;
     return !isNewDeath || confirmDeath([horse]);
   }
 

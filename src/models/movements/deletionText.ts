@@ -27,8 +27,7 @@ export function describeDeletion(
       : `This will be removed from ${horseName}’s history:`,
     listedMovements.map((listed) => `• The ${describeMovement(listed, places)}`).join('\n'),
     drafts.some(({ reason }) => reason === 'death') && 'The death will no longer be recorded.',
-    drafts.some(({ at }) => isOldRecord(at, now)) &&
-      `${OLD_RECORD_WARNING.title}. ${OLD_RECORD_WARNING.message}`,
+    drafts.some(({ at }) => isOldRecord(at, now)) && OLD_RECORD_WARNING,
   ];
   return {
     title: includesNext ? 'Delete both movements?' : `Delete this ${noun}?`,

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { Banner } from '@/components/feedback/Banner';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DeleteRow } from '@/components/list/DeleteRow';
 import { useCareEditForm } from '@/hooks/care/useCareEditForm';
 import { useFreshQuery } from '@/hooks/useFreshQuery';
 import type { CareActWithLinks } from '@/models/care/careAct';
-import { OLD_RECORD_WARNING } from '@/models/recordAge';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetCareActQuery } from '@/store/careApi';
 
@@ -25,17 +23,9 @@ export function CareEditScreen({ route }: ScreenProps<'CareEdit'>): ReactElement
 }
 
 function CareEditForm({ act }: { readonly act: CareActWithLinks }): ReactElement {
-  const { formProps, isOld, requestDeletion } = useCareEditForm(act);
+  const { formProps, requestDeletion } = useCareEditForm(act);
   return (
     <FormScreen {...formProps} title="Care record" submitLabel="Save care">
-      {isOld && (
-        <Banner
-          tone="accent"
-          icon="history"
-          title={OLD_RECORD_WARNING.title}
-          body={OLD_RECORD_WARNING.message}
-        />
-      )}
       <HorsePickerField name="horseIds" isReadOnly />
       <CareKindField />
       <CareFields />

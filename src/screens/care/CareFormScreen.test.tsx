@@ -221,8 +221,11 @@ describe('care record', () => {
     expect(screen.getByText(/Batch L50000/)).toBeOnTheScreen();
   });
 
-  it('warns when it is older than 30 days', async () => {
+  it('warns before saving an edit when it is older than 30 days', async () => {
     await openCareRecord('2026-12-01');
+
+    await fillField('Batch number', 'L50000');
+    await pressButton('Save care');
 
     expect(screen.getByText('This record is over 30 days old')).toBeOnTheScreen();
   });
