@@ -3,12 +3,7 @@ import { differenceInCalendarDays } from 'date-fns';
 import { isOverdue, type PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { getFireAt } from '@/models/planner/reminder';
 import type { PlannedAct } from '@/models/records';
-import {
-  formatDuration,
-  formatRelativeDay,
-  formatRelativeDayInSentence,
-  formatTime,
-} from '@/utils/dateFormat';
+import { formatDuration, formatOccurrenceDay, formatRelativeDay, formatTime } from '@/utils/dateFormat';
 import type { Timestamp } from '@/utils/dates';
 import { formatNameList } from '@/utils/text';
 
@@ -66,7 +61,5 @@ export function describeActDeletion(act: PlannedActWithHorses): string {
 }
 
 function formatDayAndTime(timestamp: Timestamp, now: Date): string {
-  const day = formatRelativeDayInSentence(timestamp, now);
-  const hasDayName = Math.abs(differenceInCalendarDays(timestamp, now)) <= 1;
-  return `${hasDayName ? day : `on ${day}`} at ${formatTime(timestamp)}`;
+  return `${formatOccurrenceDay(timestamp, now)} at ${formatTime(timestamp)}`;
 }
