@@ -8,6 +8,7 @@ import {
   getPlannedAct,
   hasPlannedActs,
   listCalendarActs,
+  listDeceasedHorseNames,
   listFinishedPlannedActs,
   listHorseActs,
   listOpenHealthActs,
@@ -23,6 +24,7 @@ const providesTags = ['plannedAct', ...REGISTER_TAGS] as const;
 const plannedActsApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getPlannedAct: build.query({ queryFn: createReadFn(getPlannedAct), providesTags }),
+    listDeceasedHorseNames: build.query({ queryFn: createReadFn(listDeceasedHorseNames), providesTags }),
     listOpenPlannedActs: build.query({ queryFn: createReadFn(listOpenPlannedActs), providesTags }),
     listOpenHealthActs: build.query({ queryFn: createReadFn(listOpenHealthActs), providesTags }),
     listFinishedPlannedActs: build.query({ queryFn: createReadFn(listFinishedPlannedActs), providesTags }),
@@ -43,6 +45,7 @@ export const useListCalendarActsQuery = narrowQueryHook(plannedActsApi.useListCa
 export const useHasPlannedActsQuery = narrowQueryHook(plannedActsApi.useHasPlannedActsQuery);
 export const {
   useGetPlannedActQuery,
+  useListDeceasedHorseNamesQuery,
   useListOpenHealthActsQuery,
   useListFinishedPlannedActsQuery,
   useSavePlannedActMutation,

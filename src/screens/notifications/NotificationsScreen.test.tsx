@@ -6,9 +6,10 @@ import {
   listNotifications,
   type NotificationDraft,
 } from '@/storage/repositories/notifications';
-import { buildActDueAt, buildPlannerRecords } from '@/test/plannerRecords';
+import { APOLLO, buildActDueAt, buildDeathRecords, buildPlannerRecords } from '@/test/plannerRecords';
 import { flushUpdates, openTab, pressButton, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testAccount';
+import { insertRecords } from '@/test/testDatabase';
 
 const plannedAct = buildActDueAt('2027-01-10T08:30');
 const RECORDS = buildPlannerRecords(plannedAct);
@@ -48,6 +49,15 @@ describe('notification centre', () => {
     await pressButton(/^Farrier/);
 
     expect(screen.getByText('This planned act was deleted')).toBeOnTheScreen();
+  });
+
+  it('says that the only horse of a reminder is deceased', async () => {
+    const { database } = await openCentre(REMINDER);
+    await act(() => insertRecords(database, buildDeathRecords(APOLLO)));
+
+    await pressButton(/^Farrier/);
+
+    expect(screen.getByText('Apollo is recorded as deceased.')).toBeOnTheScreen();
   });
 
   it('opens Settings for a sync problem', async () => {

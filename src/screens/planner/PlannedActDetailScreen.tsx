@@ -20,14 +20,16 @@ import { useGetPlannedActQuery } from '@/store/plannedActsApi';
 import { createThemedStyles } from '@/theme';
 import { formatCount } from '@/utils/text';
 
+import { MissingActState } from './MissingActState';
 import { PlannedActSummary } from './PlannedActSummary';
 import { HorseAvatar } from '../shared/HorseAvatar';
 import { ScreenQueryBoundary } from '../shared/ScreenQueryBoundary';
 
 export function PlannedActDetailScreen({ route }: ScreenProps<'PlannedActDetail'>): ReactElement {
-  const query = useGetPlannedActQuery(route.params.plannedActId);
+  const { plannedActId } = route.params;
+  const query = useGetPlannedActQuery(plannedActId);
   return (
-    <ScreenQueryBoundary query={query} recordName="planned act">
+    <ScreenQueryBoundary query={query} missingState={<MissingActState plannedActId={plannedActId} />}>
       {(act) => <PlannedActDetail act={act} />}
     </ScreenQueryBoundary>
   );

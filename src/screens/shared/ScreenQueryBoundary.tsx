@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import type { QueryResult } from '@/store/queryResult';
 
+import { DeletedRecordState } from './DeletedRecordState';
 import { QueryBoundary } from './QueryBoundary';
 
 type Props<Data> = {
@@ -13,6 +13,8 @@ type Props<Data> = {
   readonly query: QueryResult<Data | null>;
   /** Completes "This … was deleted". */
   readonly recordName?: string;
+  /** Replaces that message, for a record that can be null for another reason. */
+  readonly missingState?: ReactNode;
   /** Returns a whole `Screen`. */
   readonly children: (data: Data) => ReactNode;
 };
@@ -21,6 +23,7 @@ type Props<Data> = {
 export function ScreenQueryBoundary<Data>({
   query,
   recordName = 'record',
+  missingState = <DeletedRecordState recordName={recordName} />,
   children,
 }: Props<Data>): ReactNode {
   const navigation = useNavigation();
@@ -29,16 +32,7 @@ export function ScreenQueryBoundary<Data>({
   if (query.data !== undefined && query.data !== null) return children(query.data);
   return (
     <Screen header={<StackHeader onBack={navigation.goBack} />}>
-      <QueryBoundary query={query}>
-        {() => (
-          <EmptyState
-            illustration="error"
-            title={`This ${recordName} was deleted`}
-            message="It was removed on this phone or on another device."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
-          />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={query}>{() => missingState}</QueryBoundary>
     </Screen>
   );
 }

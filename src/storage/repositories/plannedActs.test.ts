@@ -18,6 +18,7 @@ import { listHorses } from './horses';
 import {
   getPlannedAct,
   listCalendarActs,
+  listDeceasedHorseNames,
   listFinishedPlannedActs,
   listHorseActs,
   listOpenHealthActs,
@@ -60,6 +61,24 @@ describe('listOpenPlannedActs', () => {
     const acts = await database.read((reader) => listOpenPlannedActs(reader, {}));
 
     expect(acts).toMatchObject([{ id: sharedAct.id, horses: [{ name: 'Bijou' }] }]);
+  });
+});
+
+describe('listDeceasedHorseNames', () => {
+  it('names only the deceased horses of an act', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    const names = await database.read((reader) => listDeceasedHorseNames(reader, sharedAct.id));
+
+    expect(names).toEqual(['Apollo']);
+  });
+
+  it('names no horse of a deleted act', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    const names = await database.read((reader) => listDeceasedHorseNames(reader, deletedAct.id));
+
+    expect(names).toEqual([]);
   });
 });
 

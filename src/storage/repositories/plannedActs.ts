@@ -43,6 +43,17 @@ export async function getPlannedAct(
   return act ?? null;
 }
 
+/** Returns the names of an act's deceased horses, or none if the act is deleted. */
+export async function listDeceasedHorseNames(reader: SqlReader, plannedActId: string): Promise<string[]> {
+  const horses = await reader.getAll<{ name: string }>(
+    `SELECT horses.name FROM planned_acts AS acts, json_each(acts.horseIds) AS member
+     CROSS JOIN visible_horses AS horses ON horses.id = member.value
+     WHERE acts.id = ? AND acts.deleted = 0 AND horses.isDeceased`,
+    [plannedActId],
+  );
+  return horses.map((horse) => horse.name);
+}
+
 /** Returns the earliest `limit` acts that are still planned. */
 export function listOpenPlannedActs(
   reader: SqlReader,
