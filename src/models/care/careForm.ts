@@ -21,6 +21,11 @@ export function isProductRequired(kind: CareKind): boolean {
   return kind in MISSING_PRODUCT_MESSAGES;
 }
 
+function parseWithdrawalDays(text: string | null, context: z.RefinementCtx): number | null {
+  if (text === null) return null;
+  return parseWholeNumber(text, { ...WITHDRAWAL_DAYS_RANGE, field: 'withdrawalDays' }, context);
+}
+
 export const careFormSchema = z
   .object({
     horseIds: horseIdsSchema,
@@ -59,13 +64,15 @@ export const careFormSchema = z
         message: 'The treatment cannot end before it starts.',
       });
     }
-    if (withdrawalDays) {
-      parseWholeNumber(withdrawalDays, { ...WITHDRAWAL_DAYS_RANGE, field: 'withdrawalDays' }, context);
-    }
+    // The transform runs only for a valid form, so its issue would not be reported with the others.
+    parseWithdrawalDays(withdrawalDays, context);
   })
   .transform(
-    ({ horseIds, prescriptionIds, pageKeys, prescriptionDate, acceptedActIds, nextDueAt, ...fields }) => {
-      const withdrawalDays = fields.withdrawalDays === null ? null : Number(fields.withdrawalDays);
+    (
+      { horseIds, prescriptionIds, pageKeys, prescriptionDate, acceptedActIds, nextDueAt, ...fields },
+      context,
+    ) => {
+      const withdrawalDays = parseWithdrawalDays(fields.withdrawalDays, context);
       const treatment: Treatment = { ...fields, withdrawalDays };
       return { horseIds, prescriptionIds, pageKeys, prescriptionDate, acceptedActIds, nextDueAt, treatment };
     },
