@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
@@ -9,6 +9,8 @@ import { Touchable } from '../Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
+// Undo appears where a form's Save button was, so the second tap of a double tap must not reach it.
+const ACTION_DELAY_MS = 500;
 
 export type SnackbarOptions = { readonly message: string; readonly action?: ButtonAction };
 
@@ -17,6 +19,12 @@ type Props = { readonly options: SnackbarOptions; readonly onHide: () => void };
 export function Snackbar({ options, onHide }: Props): ReactElement {
   const styles = useStyles();
   const { message, action } = options;
+  const [enabledAction, setEnabledAction] = useState<ButtonAction>();
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setEnabledAction(action), ACTION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [action]);
 
   // Depends on the identity of `options`, so repeating a message announces it again and restarts the timeout.
   useEffect(() => {
@@ -41,7 +49,7 @@ export function Snackbar({ options, onHide }: Props): ReactElement {
         {message}
       </Text>
       {action && (
-        <Touchable onPress={handleActionPress} style={styles.action}>
+        <Touchable disabled={action !== enabledAction} onPress={handleActionPress} style={styles.action}>
           <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="labelStrong" color="inversePrimary">
             {action.label}
           </Text>

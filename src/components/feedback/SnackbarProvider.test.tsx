@@ -57,11 +57,23 @@ it('runs the action and hides, so that the action cannot run twice', async () =>
   const onUndo = jest.fn();
   await renderComponent(<SaveButton onUndo={onUndo} />);
   await pressControl('Save');
+  advanceTime(500);
 
   await pressControl('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+it('ignores a press of the action that follows the save as quickly as a double tap', async () => {
+  const onUndo = jest.fn();
+  await renderComponent(<SaveButton onUndo={onUndo} />);
+  await pressControl('Save');
+  advanceTime(300);
+
+  await pressControl('Undo');
+
+  expect(onUndo).not.toHaveBeenCalled();
 });
 
 describe('position', () => {

@@ -61,6 +61,7 @@ describe('planner', () => {
   it('undoes a completion', async () => {
     const { listOpenActs } = await openPlanner(weeklyAct);
     await pressButton(DONE_BUTTON);
+    await act(() => jest.advanceTimersByTimeAsync(500));
 
     await pressButton('Undo');
 
