@@ -32,7 +32,8 @@ export interface HorseRecordCounts {
 
 /** Removes the separators that people type or paste within a microchip or an ID number. */
 export function stripSeparators(identifier: string): string {
-  return identifier.replace(/[\s.\-‐‑–/]/g, '');
+  // sanitizeText keeps the zero-width non-joiner and joiner, which Persian and emoji need.
+  return identifier.replace(/[\s.\-‐‑–/\u200c\u200d]/g, '');
 }
 
 /** Returns the digits in groups of three. */

@@ -28,6 +28,8 @@ describe('horseFormSchema', () => {
     ['250 259 806 114 372', '250259806114372'],
     ['250-259.806/114372\n', '250259806114372'],
     ['\u202a250\u00a0259806114372\u202c', '250259806114372'],
+    ['\u2066250\u200c259\u00ad806114372\u2069', '250259806114372'],
+    ['٢٥٠٢٥٩٨٠٦١١٤٣٧٢', '250259806114372'],
     ['040098100111917', '040098100111917'],
     ['  ', null],
   ])('reads the microchip %j as %j', (microchip, expectedMicrochip) => {
@@ -36,6 +38,10 @@ describe('horseFormSchema', () => {
 
   it('removes the spaces of an ID number and capitalises its letters', () => {
     expect(parseForm({ idNumber: ' 250 001 17482930k' }).data?.details.idNumber).toBe('25000117482930K');
+  });
+
+  it('converts the full-width digits of an ID number', () => {
+    expect(parseForm({ idNumber: '２９３０K' }).data?.details.idNumber).toBe('2930K');
   });
 
   it.each<[string, Partial<HorseFormValues>, string]>([

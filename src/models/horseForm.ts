@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { formatDate } from '@/utils/dateFormat';
 import { toDateString, type DateString, type Timestamp } from '@/utils/dates';
-import { sanitizeText } from '@/utils/text';
+import { normalizeDigits, sanitizeText } from '@/utils/text';
 
 import { stripSeparators } from './horse';
 import type { MovementDetails } from './movements/drafts';
@@ -21,12 +21,12 @@ export interface HorseInput {
 
 const idNumberSchema = z
   .string()
-  .overwrite((text) => text.replace(/\s/g, '').toUpperCase())
+  .overwrite((text) => normalizeDigits(text).replace(/\s/g, '').toUpperCase())
   .pipe(optionalTextSchema);
 
 const microchipSchema = z
   .string()
-  .overwrite((text) => stripSeparators(sanitizeText(text)))
+  .overwrite((text) => stripSeparators(normalizeDigits(sanitizeText(text))))
   .regex(/^\d*$/, 'A microchip has digits only.')
   .refine((digits) => digits === '' || digits.length === MICROCHIP_LENGTH, {
     error: ({ input }) => `A microchip has ${MICROCHIP_LENGTH} digits. This one has ${String(input).length}.`,

@@ -6,6 +6,7 @@ describe('text schemas', () => {
   it.each([
     ['collapses whitespace', '  Main \n Barn\u00a0', 'Main Barn'],
     ['removes characters that PostgreSQL cannot store', 'Ba\u0000rn\ud83d', 'Barn'],
+    ['removes soft hyphens and directional isolates', '\u2068Mead\u00adow\u2069', 'Meadow'],
     ['keeps emoji', 'Barn 🐴', 'Barn 🐴'],
     ['composes accents', 'E\u0301clair', 'Éclair'],
     ['turns blank text into null', ' \u200b ', null],

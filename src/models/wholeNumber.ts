@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { sanitizeText } from '@/utils/text';
+import { normalizeDigits, sanitizeText } from '@/utils/text';
 
 // A comma or a point is not accepted between groups, because either can be a decimal separator.
 const GROUP_SEPARATORS = /\s(?=\d{3}\b)/g;
@@ -18,7 +18,7 @@ export function parseWholeNumber(
   { min, max, field }: WholeNumberOptions,
   context: z.RefinementCtx,
 ): number {
-  const digits = sanitizeText(text).replace(GROUP_SEPARATORS, '');
+  const digits = normalizeDigits(sanitizeText(text)).replace(GROUP_SEPARATORS, '');
   const value = Number(digits);
   if (!/^\d+$/.test(digits) || value < min || value > max) {
     context.addIssue({

@@ -22,6 +22,7 @@ describe('searchHorses', () => {
     ['coeur', ['Cœur']],
     ["l'etoile", ['L’Étoile']],
     ['806 114', ['Éclair']],
+    ['٨٠٦', ['Éclair']],
     ['930k', ['Eden']],
     ['%', ['Fleur 100%']],
     ['-', []],

@@ -1,3 +1,5 @@
+import { parseDigits } from 'libphonenumber-js/mobile';
+
 // Unicode normalisation does not decompose these characters.
 const REPLACEMENTS: Readonly<Record<string, string>> = {
   œ: 'oe',
@@ -15,7 +17,8 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
 };
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS =
+  /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const SURROGATE_PAIR_OR_LONE_SURROGATE = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 /** Lower-cases `text`, strips accents and collapses whitespace, for searching and sorting. */
@@ -38,6 +41,11 @@ export function sanitizeText(text: string): string {
     .replace(SURROGATE_PAIR_OR_LONE_SURROGATE, '$1')
     .normalize('NFC')
     .trim();
+}
+
+/** Replaces the digits of Arabic, Persian and full-width keypads with 0 to 9. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/\D/g, (character) => parseDigits(character) || character);
 }
 
 /** Compares by code unit. Pass `foldText` keys to sort names. */

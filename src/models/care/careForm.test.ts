@@ -63,6 +63,7 @@ describe('careFormSchema', () => {
     ['', null],
     ['0', 0],
     [' 30 ', 30],
+    ['٣٠', 30],
   ])('reads withdrawalDays "%s" as %s', (withdrawalDays, expected) => {
     expect(parseForm({ withdrawalDays }).data?.treatment.withdrawalDays).toBe(expected);
   });
