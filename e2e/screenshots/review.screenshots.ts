@@ -26,9 +26,9 @@ test('conflicting edits from another device', async ({ page }) => {
   await openTab(page, 'Register');
   await captureScreen(page, 'register', '1 movement');
   await pressButton(page, 'Export');
-  await captureScreen(page, 'export-sheet', 'Review movements');
+  await captureScreen(page, 'export-sheet', 'Review records');
 
-  await pressButton(page, 'Review movements');
+  await pressButton(page, 'Review records');
   await captureScrolledScreen(page, 'movements', 'Add missing exit');
   await pressButton(page, 'Delete the extra one');
   await captureScreen(page, 'movements-delete-sheet', 'Which one is extra?');

@@ -41,7 +41,7 @@ function buildTableRows(title: string, headers: CsvRow, rows: readonly CsvRow[])
   return [[], [title], headers, ...rows];
 }
 
-function buildOpeningStayRows({ period, placeRegisters, conflictedHorseIds }: RegisterDocument): CsvRow[] {
+function buildOpeningStayRows({ period, placeRegisters, flaggedHorseIds }: RegisterDocument): CsvRow[] {
   if (!period.startDate) return [];
   return buildTableRows(
     'Present at the start of the period',
@@ -51,13 +51,13 @@ function buildOpeningStayRows({ period, placeRegisters, conflictedHorseIds }: Re
         ...getPlaceFields(place),
         ...getDateAndTimeFields(stay.enteredAt),
         ...getHorseFields(stay),
-        conflictedHorseIds.has(stay.horseId) ? 'Yes' : null,
+        flaggedHorseIds.has(stay.horseId) ? 'Yes' : null,
       ]),
     ),
   );
 }
 
-function buildMovementRows({ placeRegisters, conflictedHorseIds }: RegisterDocument): CsvRow[] {
+function buildMovementRows({ placeRegisters, flaggedHorseIds }: RegisterDocument): CsvRow[] {
   return buildTableRows(
     'Movements',
     [
@@ -80,7 +80,7 @@ function buildMovementRows({ placeRegisters, conflictedHorseIds }: RegisterDocum
         MOVEMENT_REASON_LABELS[movement.reason],
         movement.counterpart,
         movement.note,
-        conflictedHorseIds.has(movement.horseId) ? 'Yes' : null,
+        flaggedHorseIds.has(movement.horseId) ? 'Yes' : null,
       ]),
     ),
   );

@@ -120,3 +120,11 @@ describe('care log', () => {
     expect(careActs).toMatchObject([{ prescriptionDates: [] }]);
   });
 });
+
+it('flags the horses that share a microchip', async () => {
+  const horse = [bijou, eclair].map((record) => ({ ...record, microchip: '250259806114372' }));
+
+  const { flaggedHorseIds } = await loadDocument({ horse });
+
+  expect(flaggedHorseIds).toEqual(new Set([bijou.id, eclair.id]));
+});

@@ -4,7 +4,7 @@ import type { RegisterCareAct, RegisterMovement, RegisterStay } from '@/models/r
 import type { Country } from '@/selectors/countries';
 import { sortTiesByHorseName } from '@/selectors/registerOrder';
 import type { Transaction } from '@/storage/database';
-import { listConflictedHorseIds } from '@/storage/repositories/movementConflicts';
+import { listFlaggedHorseIds } from '@/storage/repositories/flaggedHorses';
 import { getProfile } from '@/storage/repositories/profile';
 import { listCareLog } from '@/storage/repositories/registerCareLog';
 import { listPlaceMovements, listPlacesInScope } from '@/storage/repositories/registerMovements';
@@ -31,7 +31,7 @@ export interface RegisterDocument {
   readonly selectedPlaceName: string | null;
   readonly placeRegisters: readonly PlaceRegister[];
   readonly careActs: readonly RegisterCareAct[];
-  readonly conflictedHorseIds: ReadonlySet<string>;
+  readonly flaggedHorseIds: ReadonlySet<string>;
 }
 
 function listHorseIds(placeRegisters: readonly PlaceRegister[]): string[] {
@@ -70,6 +70,6 @@ export async function loadRegisterDocument(
     selectedPlaceName: places.find((place) => place.id === placeId)?.name ?? null,
     placeRegisters,
     careActs: await listCareLog(transaction, { ...period, horseIds }),
-    conflictedHorseIds: new Set(await listConflictedHorseIds(transaction)),
+    flaggedHorseIds: new Set(await listFlaggedHorseIds(transaction)),
   };
 }

@@ -1,3 +1,4 @@
+import { listFlaggedHorseIds } from '@/storage/repositories/flaggedHorses';
 import {
   countHorseRecords,
   deleteHorse,
@@ -16,6 +17,10 @@ const horsesApi = databaseApi.injectEndpoints({
       queryFn: createReadFn(listHorses),
       providesTags: [...REGISTER_TAGS, 'plannedAct'],
     }),
+    listFlaggedHorseIds: build.query({
+      queryFn: createWriteFn(listFlaggedHorseIds),
+      providesTags: REGISTER_TAGS,
+    }),
     getHorse: build.query({ queryFn: createReadFn(getHorse), providesTags: REGISTER_TAGS }),
     findHorseWithSameMicrochip: build.query({
       queryFn: createReadFn(findHorseWithSameMicrochip),
@@ -31,6 +36,7 @@ const horsesApi = databaseApi.injectEndpoints({
 });
 
 export const useListHorsesQuery = narrowQueryHook(horsesApi.useListHorsesQuery);
+export const useListFlaggedHorseIdsQuery = narrowQueryHook(horsesApi.useListFlaggedHorseIdsQuery);
 export const useGetHorseQuery = narrowQueryHook(horsesApi.useGetHorseQuery);
 export const {
   useFindHorseWithSameMicrochipQuery,

@@ -79,18 +79,18 @@ function describePlace({ type, placeCode, address, archived }: Place): string {
 
 function layoutPlace(
   { place, openingStays, movements }: PlaceRegister,
-  { period, conflictedHorseIds }: RegisterDocument,
+  { period, flaggedHorseIds }: RegisterDocument,
 ): Section[] {
   const tables: CaptionedTable[] = [];
   if (period.startDate) {
     tables.push({
       caption: `${formatTotal(openingStays.length, 'horse')} present at the start of ${formatDate(period.startDate)}`,
-      table: layoutTable(defineOpeningStayTable(conflictedHorseIds), openingStays),
+      table: layoutTable(defineOpeningStayTable(flaggedHorseIds), openingStays),
     });
   }
   tables.push({
     caption: formatTotal(movements.length, 'movement'),
-    table: layoutTable(defineMovementTable(conflictedHorseIds), movements),
+    table: layoutTable(defineMovementTable(flaggedHorseIds), movements),
   });
   return layoutChapter(place.name, describePlace(place), tables);
 }

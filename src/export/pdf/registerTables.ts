@@ -25,22 +25,20 @@ const MOVEMENT_TYPE_FIELD: Field<RegisterMovement> = {
   getStyle: ({ type }) => type,
 };
 
-function defineHorseColumn(conflictedHorseIds: ReadonlySet<string>): Column<HorseIdentity> {
+function defineHorseColumn(flaggedHorseIds: ReadonlySet<string>): Column<HorseIdentity> {
   const reviewField = defineField<HorseIdentity>(
     'Status',
-    ({ horseId }) => (conflictedHorseIds.has(horseId) ? 'Needs review' : null),
+    ({ horseId }) => (flaggedHorseIds.has(horseId) ? 'Needs review' : null),
     'warning',
   );
   return { width: 210, fields: [HORSE_NAME_FIELD, reviewField] };
 }
 
-export function defineOpeningStayTable(
-  conflictedHorseIds: ReadonlySet<string>,
-): TableDefinition<RegisterStay> {
+export function defineOpeningStayTable(flaggedHorseIds: ReadonlySet<string>): TableDefinition<RegisterStay> {
   return {
     columns: [
       { width: 150, fields: [defineField('Entered', (stay) => formatDateTime(stay.enteredAt))] },
-      defineHorseColumn(conflictedHorseIds),
+      defineHorseColumn(flaggedHorseIds),
       { width: 140, fields: [ID_NUMBER_FIELD] },
       { width: 124, fields: [MICROCHIP_FIELD] },
       { width: 418, fields: [OWNER_FIELD] },
@@ -48,13 +46,11 @@ export function defineOpeningStayTable(
   };
 }
 
-export function defineMovementTable(
-  conflictedHorseIds: ReadonlySet<string>,
-): TableDefinition<RegisterMovement> {
+export function defineMovementTable(flaggedHorseIds: ReadonlySet<string>): TableDefinition<RegisterMovement> {
   return {
     columns: [
       { width: 150, fields: [defineField('Date', ({ at }) => formatDateTime(at))] },
-      defineHorseColumn(conflictedHorseIds),
+      defineHorseColumn(flaggedHorseIds),
       { width: 140, fields: [ID_NUMBER_FIELD] },
       { width: 124, fields: [MICROCHIP_FIELD] },
       { width: 78, fields: [MOVEMENT_TYPE_FIELD] },

@@ -1,17 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 
 import { SearchBar } from '@/components/SearchBar';
 import { Column } from '@/components/layout/Column';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { GroupedRow } from '@/components/list/GroupedRow';
+import { useFlaggedHorseIds } from '@/hooks/horses/useFlaggedHorseIds';
 import { useHorseList } from '@/hooks/horses/useHorseList';
 import { useNow } from '@/hooks/useNow';
 import type { HorseSummary } from '@/models/horse';
 import type { Place } from '@/models/records';
-import { findMicrochipDuplicates } from '@/selectors/duplicateMicrochips';
-import { useListConflictedHorseIdsQuery } from '@/store/movementsApi';
 import { createThemedStyles } from '@/theme';
 
 import { HorseFilterChips } from './HorseFilterChips';
@@ -33,12 +32,7 @@ export function HorseList({ horses, places }: Props): ReactElement {
   const listRef = useRef<FlatList<HorseSummary>>(null);
   const { searchText, setSearchText, filter, setFilter, filterOptions, searchMatches, listedHorses } =
     useHorseList(horses, places);
-  // The list does not wait for this query, which reads every history after a first sync.
-  const { data: conflictedHorseIds } = useListConflictedHorseIdsQuery();
-  const flaggedHorseIds = useMemo(
-    () => new Set([...(conflictedHorseIds ?? []), ...findMicrochipDuplicates(horses).map(({ id }) => id)]),
-    [conflictedHorseIds, horses],
-  );
+  const flaggedHorseIds = useFlaggedHorseIds();
 
   useScrollToTop(listRef);
   useEffect(() => {

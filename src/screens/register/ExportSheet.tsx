@@ -9,7 +9,7 @@ import { BottomSheet } from '@/components/feedback/BottomSheet';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import type { ExportFormat } from '@/export/exportRegister';
-import { useListConflictedHorseIdsQuery } from '@/store/movementsApi';
+import { useListFlaggedHorseIdsQuery } from '@/store/horsesApi';
 import { useGetProfileQuery } from '@/store/profileApi';
 import { formatCount } from '@/utils/text';
 
@@ -38,8 +38,8 @@ type Props = {
 export function ExportSheet({ placeLabel, periodLabel, onExport, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
   const { data: profile } = useGetProfileQuery();
-  const { data: conflictedHorseIds = [] } = useListConflictedHorseIdsQuery();
-  const [conflictedHorseId] = conflictedHorseIds;
+  const { data: flaggedHorseIds = [] } = useListFlaggedHorseIdsQuery();
+  const [flaggedHorseId] = flaggedHorseIds;
 
   function handleExport(format: ExportFormat): void {
     onDismiss();
@@ -74,13 +74,13 @@ export function ExportSheet({ placeLabel, periodLabel, onExport, onDismiss }: Pr
           />
         ))}
       </ListGroup>
-      {conflictedHorseId && (
+      {flaggedHorseId && (
         <Banner
           tone="danger"
           icon="alert"
-          title={`${formatCount(conflictedHorseIds.length, 'horse needs', 'horses need')} review`}
-          body="Exports mark a horse’s movements until they are corrected."
-          actions={[{ label: 'Review movements', onPress: () => openHorse(conflictedHorseId) }]}
+          title={`${formatCount(flaggedHorseIds.length, 'horse needs', 'horses need')} review`}
+          body="Exports mark a horse until its records are corrected."
+          actions={[{ label: 'Review records', onPress: () => openHorse(flaggedHorseId) }]}
         />
       )}
       {profile?.keeperNumber === null && (

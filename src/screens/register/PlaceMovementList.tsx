@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import { GroupedRow } from '@/components/list/GroupedRow';
-import { useConflictedHorseIds } from '@/hooks/register/useConflictedHorseIds';
+import { useFlaggedHorseIds } from '@/hooks/horses/useFlaggedHorseIds';
 import { useRegisterMovements } from '@/hooks/register/useRegisterMovements';
 import { UNBOUNDED_TIME_RANGE } from '@/models/register/filter';
 
@@ -17,7 +17,7 @@ type Props = { readonly placeId: string; readonly header: ReactElement };
 export function PlaceMovementList({ placeId, header }: Props): ReactElement {
   const scrollProps = useScrollProps();
   const query = useRegisterMovements({ ...UNBOUNDED_TIME_RANGE, placeId, order: 'newestFirst' });
-  const conflictedHorseIds = useConflictedHorseIds(query.data !== undefined);
+  const flaggedHorseIds = useFlaggedHorseIds(query.data !== undefined);
 
   return (
     <QueryBoundary query={query} listHeader={header}>
@@ -37,10 +37,7 @@ export function PlaceMovementList({ placeId, header }: Props): ReactElement {
           {...query.pagingProps}
           renderItem={({ item: movement, index }) => (
             <GroupedRow isFirst={index === 0} isLast={movement === group?.rows.at(-1)}>
-              <RegisterMovementRow
-                movement={movement}
-                needsReview={conflictedHorseIds.has(movement.horseId)}
-              />
+              <RegisterMovementRow movement={movement} needsReview={flaggedHorseIds.has(movement.horseId)} />
             </GroupedRow>
           )}
         />

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useConflictedHorseIds } from '@/hooks/register/useConflictedHorseIds';
+import { useFlaggedHorseIds } from '@/hooks/horses/useFlaggedHorseIds';
 import { useRegisterMovements } from '@/hooks/register/useRegisterMovements';
 import type { RegisterScope } from '@/models/register/filter';
 import { useCountMovementsByPlaceQuery } from '@/store/registerApi';
@@ -23,7 +23,7 @@ export function RegisterMovementList({ scope, isFiltered, onClearFilters }: Prop
   const isFocused = useIsFocused();
   const query = useRegisterMovements(scope);
   const isLoaded = query.data !== undefined;
-  const conflictedHorseIds = useConflictedHorseIds(isLoaded);
+  const flaggedHorseIds = useFlaggedHorseIds(isLoaded);
   // Counting visits every movement, so it must delay neither the first rows nor another screen's queries.
   const { data: counts } = useCountMovementsByPlaceQuery(scope, { skip: !isLoaded || !isFocused });
 
@@ -56,10 +56,7 @@ export function RegisterMovementList({ scope, isFiltered, onClearFilters }: Prop
             }
             {...query.pagingProps}
             renderRow={(movement) => (
-              <RegisterMovementRow
-                movement={movement}
-                needsReview={conflictedHorseIds.has(movement.horseId)}
-              />
+              <RegisterMovementRow movement={movement} needsReview={flaggedHorseIds.has(movement.horseId)} />
             )}
           />
         )

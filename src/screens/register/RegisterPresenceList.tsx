@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useConflictedHorseIds } from '@/hooks/register/useConflictedHorseIds';
+import { useFlaggedHorseIds } from '@/hooks/horses/useFlaggedHorseIds';
 import type { RegisterScope } from '@/models/register/filter';
 import { formatPresenceTotal } from '@/models/register/text';
 import { groupByPlace } from '@/selectors/registerOrder';
@@ -22,7 +22,7 @@ type Props = {
 
 export function RegisterPresenceList({ scope, onShowMovements }: Props): ReactElement {
   const query = combineQueries({ horses: useListPresentHorsesQuery(scope), places: useListPlacesQuery() });
-  const conflictedHorseIds = useConflictedHorseIds(query.data !== undefined);
+  const flaggedHorseIds = useFlaggedHorseIds(query.data !== undefined);
   const location = scope.placeId ? 'this place' : 'your places';
 
   return (
@@ -41,7 +41,7 @@ export function RegisterPresenceList({ scope, onShowMovements }: Props): ReactEl
             formatTotal={({ rows }) => formatPresenceTotal(rows)}
             keyExtractor={(horse) => horse.horseId}
             renderRow={(horse) => (
-              <RegisterPresenceRow horse={horse} needsReview={conflictedHorseIds.has(horse.horseId)} />
+              <RegisterPresenceRow horse={horse} needsReview={flaggedHorseIds.has(horse.horseId)} />
             )}
           />
         )
