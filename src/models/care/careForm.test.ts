@@ -63,6 +63,7 @@ describe('careFormSchema', () => {
     ['', null],
     ['0', 0],
     [' 30 ', 30],
+    ['1 000', 1000],
     ['٣٠', 30],
   ])('reads withdrawalDays "%s" as %s', (withdrawalDays, expected) => {
     expect(parseForm({ withdrawalDays }).data?.treatment.withdrawalDays).toBe(expected);
