@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme';
 
@@ -8,6 +8,7 @@ import { Card } from '../Card';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 import { Column } from '../layout/Column';
+import { DOUBLE_TAP_INTERVAL_MS } from '../useDoubleTapGuard';
 
 export type DialogText = {
   readonly title: string;
@@ -57,7 +58,27 @@ export function Dialog({
           <Button label={cancelLabel} variant="tonal" tone="neutral" onPress={onCancel} />
         </Column>
       </Card>
+      <DoubleTapBlocker />
     </Overlay>
+  );
+}
+
+/** Covers a new dialog, so that a double tap on the control that opened it cannot also answer it. */
+function DoubleTapBlocker(): ReactElement | null {
+  const [isBlocking, setIsBlocking] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isBlocking) return null;
+  return (
+    <View
+      testID="double-tap-blocker"
+      onStartShouldSetResponder={() => true}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressControl, renderComponent } from '@/test/renderComponent';
 
 import { Button } from '../Button';
+import { DOUBLE_TAP_INTERVAL_MS } from '../useDoubleTapGuard';
 import { useDialog } from './DialogProvider';
 
 const DELETE_OPTIONS = { title: 'Delete Éclair?', confirmLabel: 'Delete' };
@@ -17,6 +18,19 @@ async function openDialog(requestDialog: (dialog: ReturnType<typeof useDialog>) 
   await pressControl('Open');
   return onResult;
 }
+
+beforeEach(() => jest.useFakeTimers());
+
+it.each([
+  ['blocks', DOUBLE_TAP_INTERVAL_MS - 1, 1],
+  ['accepts', DOUBLE_TAP_INTERVAL_MS, 0],
+])('%s touches %i ms after opening', async (_outcome, delayMs, expectedBlockerCount) => {
+  await openDialog(({ confirmAction }) => confirmAction(DELETE_OPTIONS));
+
+  act(() => jest.advanceTimersByTime(delayMs));
+
+  expect(screen.queryAllByTestId('double-tap-blocker')).toHaveLength(expectedBlockerCount);
+});
 
 it.each([
   ['Delete', true],

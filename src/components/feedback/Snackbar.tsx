@@ -6,11 +6,10 @@ import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 import type { ButtonAction } from '../Button';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { DOUBLE_TAP_INTERVAL_MS } from '../useDoubleTapGuard';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Undo appears where a form's Save button was, so the second tap of a double tap must not reach it.
-const ACTION_DELAY_MS = 500;
 
 export type SnackbarOptions = { readonly message: string; readonly action?: ButtonAction };
 
@@ -21,8 +20,9 @@ export function Snackbar({ options, onHide }: Props): ReactElement {
   const { message, action } = options;
   const [enabledAction, setEnabledAction] = useState<ButtonAction>();
 
+  // Undo appears where a form's Save button was, so the second tap of a double tap must not reach it.
   useEffect(() => {
-    const timeout = setTimeout(() => setEnabledAction(action), ACTION_DELAY_MS);
+    const timeout = setTimeout(() => setEnabledAction(action), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeout);
   }, [action]);
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDialog } from '@/components/feedback/DialogProvider';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import type { PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { getNextDueAt } from '@/models/planner/recurrence';
 import { describeActDeletion } from '@/selectors/plannedActText';
@@ -27,6 +28,7 @@ export function usePlannedActActions(): PlannedActActions {
   const navigation = useNavigation();
   const { confirmAction } = useDialog();
   const { runAction, showSuccess } = useFeedback();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const [completePlannedAct] = useCompletePlannedActMutation();
   const [skipPlannedAct] = useSkipPlannedActMutation();
   const [reopenPlannedAct] = useReopenPlannedActMutation();
@@ -79,5 +81,10 @@ export function usePlannedActActions(): PlannedActActions {
     });
   }
 
-  return { completeAct, skipAct, reopenAct, deleteAct };
+  return {
+    completeAct: (act) => runUnlessDoubleTap(() => completeAct(act)),
+    skipAct: (act) => runUnlessDoubleTap(() => skipAct(act)),
+    reopenAct: (act) => runUnlessDoubleTap(() => reopenAct(act)),
+    deleteAct,
+  };
 }

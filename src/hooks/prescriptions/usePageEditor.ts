@@ -1,4 +1,5 @@
 import { useFormField } from '@/components/form/useFormField';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { MAX_PAGE_COUNT } from '@/models/prescription';
 
 import { usePhotoInput, type PhotoInput } from '../photos/usePhotoInput';
@@ -15,6 +16,7 @@ export interface PageEditor {
 export function usePageEditor({ startsWithCamera = false } = {}): PageEditor {
   const { value: pageKeys, error, setValue } = useFormField<string[]>('pageKeys');
   const input = usePhotoInput(pageKeys, setValue, { startsWithCamera });
+  const runUnlessDoubleTap = useDoubleTapGuard();
 
   return {
     pageKeys,
@@ -22,6 +24,6 @@ export function usePageEditor({ startsWithCamera = false } = {}): PageEditor {
     // The camera shows import errors itself.
     error: input.isCameraOpen ? undefined : (input.errorMessage ?? error),
     input,
-    removePage: (pageKey) => setValue(pageKeys.filter((key) => key !== pageKey)),
+    removePage: (pageKey) => runUnlessDoubleTap(() => setValue(pageKeys.filter((key) => key !== pageKey))),
   };
 }

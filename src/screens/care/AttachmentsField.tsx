@@ -10,6 +10,7 @@ import { Field } from '@/components/form/Field';
 import { useFormField } from '@/components/form/useFormField';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { usePageEditor } from '@/hooks/prescriptions/usePageEditor';
 import { useNow } from '@/hooks/useNow';
 import type { CareFormValues } from '@/models/care/careForm';
@@ -30,6 +31,7 @@ export function AttachmentsField(): ReactElement {
   const { value: selectedIds, error, setValue } = useFormField<string[]>('prescriptionIds');
   const { data: prescriptions = [] } = useListPrescriptionOptionsQuery({ horseIds, selectedIds });
   const editor = usePageEditor();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const now = useNow();
   const [sheet, setSheet] = useState<'sources' | 'saved' | null>(null);
   const hasNewPages = editor.pageKeys.length > 0;
@@ -45,6 +47,10 @@ export function AttachmentsField(): ReactElement {
     });
   }
 
+  function detachPrescription(prescriptionId: string): void {
+    runUnlessDoubleTap(() => setValue(selectedIds.filter((id) => id !== prescriptionId)));
+  }
+
   function renderAttachment(prescription: PrescriptionWithLinks): ReactElement {
     return (
       <ListRow
@@ -56,7 +62,7 @@ export function AttachmentsField(): ReactElement {
             icon="close"
             label={`Detach the prescription of ${formatLongDate(prescription.date)}`}
             color="textMuted"
-            onPress={() => setValue(selectedIds.filter((id) => id !== prescription.id))}
+            onPress={() => detachPrescription(prescription.id)}
           />
         }
       />

@@ -58,6 +58,16 @@ describe('planner', () => {
     expect(screen.getByText('16 Jan, 14:00 Apollo')).toBeOnTheScreen();
   });
 
+  it('leaves the next occurrence planned after a double tap on Done', async () => {
+    await openPlanner(weeklyAct);
+    await pressButton('List', 'tab');
+
+    await pressButton(DONE_BUTTON);
+    await pressButton(DONE_BUTTON);
+
+    expect(screen.getByText('16 Jan, 14:00 Apollo')).toBeOnTheScreen();
+  });
+
   it('undoes a completion', async () => {
     const { listOpenActs } = await openPlanner(weeklyAct);
     await pressButton(DONE_BUTTON);

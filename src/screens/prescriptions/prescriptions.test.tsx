@@ -114,6 +114,15 @@ describe('prescription form', () => {
     expect(listPhotoFileKeys(device)).toHaveLength(1);
   });
 
+  it('removes one page on a double tap', async () => {
+    await openFormWithPages(3);
+
+    await pressButton('Remove page 1');
+    await pressButton('Remove page 1');
+
+    expect(screen.getAllByRole('button', { name: /^Page \d/ })).toHaveLength(2);
+  });
+
   it('links a care record', async () => {
     await openFormWithPages(1, { careAct: [buildCareAct({ horseId: horse.id })] });
 
