@@ -11,6 +11,8 @@ const CAUSES: Readonly<Record<ConflictCode, string>> = {
   missing_exit: 'Either an exit is missing between them, or one of the two is extra.',
   missing_entry: 'Either an entry is missing between them, or one of the two is extra.',
   missing_move: 'Either a move is missing between them, or one of the two is extra.',
+  unpaired_transfer:
+    'The second is half of a move, and its other half was deleted. Change its reason, or delete it too.',
 };
 
 function getVerb({ type, reason }: MovementDraft): string {

@@ -35,6 +35,11 @@ describe('findConflicts', () => {
       [buildEntry(BARN), buildExit(BARN, { reason: 'death' }), buildEntry(BARN)],
     ],
     ['a birth after an entry', 'late_birth', [buildEntry(BARN), buildEntry(BARN, { reason: 'birth' })]],
+    [
+      'the exit of a move without its entry',
+      'unpaired_transfer',
+      [buildEntry(BARN), buildMove(BARN, MEADOW).slice(0, 1)],
+    ],
   ])('reports %s as %s', (_, code, steps) => {
     const history = buildHistory(ECLAIR, ...steps);
 

@@ -37,6 +37,8 @@ const stepArbitrary = fc
         buildExit(place!),
         buildExit(place!, { reason: 'death' }),
         buildMove(place!, otherPlace!),
+        buildMove(place!, otherPlace!).slice(0, 1),
+        buildMove(place!, otherPlace!).slice(1),
       )
       .map((step) =>
         step.map((half, index) => ({

@@ -8,7 +8,7 @@ const CHECK_BATCH_SIZE = 500;
 
 async function checkHistories(transaction: Transaction, horseIds: readonly string[]): Promise<void> {
   const movements = await transaction.getAll<ConflictFields & { readonly horseId: string }>(
-    `SELECT horseId, type, placeId, reason FROM visible_movements
+    `SELECT horseId, type, placeId, reason, transferId FROM visible_movements
      WHERE horseId IN (SELECT value FROM json_each(?))
      ORDER BY horseId, at, sequenceNumber, id`,
     [JSON.stringify(horseIds)],

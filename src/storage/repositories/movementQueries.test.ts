@@ -8,6 +8,7 @@ import {
   buildEntry,
   buildExit,
   buildHistory,
+  buildMove,
   ECLAIR,
   MEADOW,
   PLACES,
@@ -29,6 +30,15 @@ function createYard(movement: Movement[], place = PLACES) {
 describe('listConflictedHorseIds', () => {
   it('lists only the horses with an impossible history', async () => {
     const database = await createYard([...doubleEntry, ...buildHistory(BIJOU, buildEntry(BARN))]);
+
+    expect(await database.write(listConflictedHorseIds)).toEqual([ECLAIR.id]);
+  });
+
+  it('lists a horse when only the entry of its move was deleted', async () => {
+    const history = buildHistory(ECLAIR, buildEntry(BARN), buildMove(BARN, MEADOW));
+    const database = await createYard(
+      history.map((movement) => ({ ...movement, deleted: movement.placeId === MEADOW.id })),
+    );
 
     expect(await database.write(listConflictedHorseIds)).toEqual([ECLAIR.id]);
   });
