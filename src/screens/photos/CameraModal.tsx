@@ -33,7 +33,9 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
   const styles = useStyles();
   const permission = useCameraPermission();
   const cameraRef = useRef<CameraView>(null);
-  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [isReady, setIsReady] = useState(false);
+  // Separate from `isReady`, because `onCameraReady` can follow `onMountError`.
+  const [hasFailed, setHasFailed] = useState(false);
 
   const isDenied = permission !== null && permission !== 'granted';
   const canAdd = remainingCount > 0 && !input.isBusy;
@@ -56,7 +58,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
         />
       );
     }
-    if (cameraState === 'failed') {
+    if (hasFailed) {
       return (
         <MediaMessage
           isCompact={Boolean(strip)}
@@ -73,8 +75,8 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
           <CameraView
             ref={cameraRef}
             facing="back"
-            onCameraReady={() => setCameraState('ready')}
-            onMountError={() => setCameraState('failed')}
+            onCameraReady={() => setIsReady(true)}
+            onMountError={() => setHasFailed(true)}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -98,7 +100,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
         <Column style={styles.footer}>
           {input.errorMessage ? <Banner tone="danger" title={input.errorMessage} /> : null}
           {strip}
-          {isDenied || cameraState === 'failed' ? (
+          {isDenied || hasFailed ? (
             (strip || input.isBusy) && (
               <Button label="Done" isLoading={input.isBusy} onPress={input.closeCamera} />
             )
@@ -106,7 +108,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
             <CameraControls
               isBusy={input.isBusy}
               canPick={canAdd}
-              canCapture={canAdd && cameraState === 'ready'}
+              canCapture={canAdd && isReady}
               onPick={pickPhotos}
               onCapture={capturePhoto}
               onDone={strip ? input.closeCamera : undefined}

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
 
 import { listHorses } from '@/storage/repositories/horses';
 import { buildHorse } from '@/test/builders';
@@ -49,6 +50,20 @@ describe('portrait', () => {
     await pickPhoto(device, 'Take a photo');
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();
+  });
+
+  it('keeps showing a camera failure that is followed by a ready event', async () => {
+    await openHorseForm();
+    await pressButton('Add a photo');
+    await pressButton('Take a photo');
+    const { onMountError, onCameraReady } = screen.UNSAFE_getByType(CameraView).props;
+
+    act(() => {
+      onMountError();
+      onCameraReady();
+    });
+
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
   });
 
   it('is removed on request', async () => {
