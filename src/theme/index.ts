@@ -4,4 +4,4 @@ export { type Coat, COAT_COLORS, COAT_DETAIL_COLORS, type IllustrationColors } f
 export type { Theme } from './theme';
 export { MAX_BAR_FONT_SCALE, type TextVariant } from './typography';
 export { useNavigationTheme } from './useNavigationTheme';
-export { createThemedStyles, useTheme } from './useTheme';
+export { ColorSchemeContext, createThemedStyles, useTheme } from './useTheme';

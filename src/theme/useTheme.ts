@@ -1,9 +1,15 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME, type Theme } from './theme';
 
+/** Overrides the system's colour scheme for a subtree. */
+export const ColorSchemeContext = createContext<Theme['scheme'] | null>(null);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const systemScheme = useColorScheme();
+  const scheme = useContext(ColorSchemeContext) ?? systemScheme;
+  return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Returns a `useStyles` hook. `buildStyles` runs once per colour scheme. */

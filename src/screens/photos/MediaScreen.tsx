@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
+import { ColorSchemeContext, createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 
 type Props = {
   readonly title: string;
@@ -45,7 +45,7 @@ export function MediaScreen({ title, closeLabel, onClose, children }: Props): Re
           {title}
         </Text>
       </View>
-      {children}
+      <ColorSchemeContext value="dark">{children}</ColorSchemeContext>
     </View>
   );
 }
