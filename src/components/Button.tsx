@@ -71,7 +71,9 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[content]} style={!isLarge && styles.smallSpinner} />
+      )}
       {icon && !isLoading && <Icon name={icon} size={isLarge ? 'md' : 'sm'} color={content} />}
       <Text variant={isLarge ? 'button' : 'labelStrong'} color={content} align="center" style={styles.label}>
         {label}
@@ -80,7 +82,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ opacities, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ iconSizes, opacities, sizes, spacing }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,6 +94,8 @@ const useStyles = createThemedStyles(({ opacities, sizes, spacing }) => ({
   },
   large: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.lg },
   small: { gap: spacing.iconGap, paddingHorizontal: spacing.card },
+  // The smallest ActivityIndicator has the size of an `md` icon, and replaces an `sm` one here.
+  smallSpinner: { width: iconSizes.sm, transform: [{ scale: iconSizes.xs / iconSizes.md }] },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 }));

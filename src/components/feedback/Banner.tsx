@@ -52,8 +52,8 @@ export function Banner({
 
 const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   banner: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
-  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lines: { flex: 1, gap: spacing.xxs },
+  message: { flexDirection: 'row', gap: spacing.md },
+  lines: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minHeight: sizes.control, paddingHorizontal: spacing.sm },
 }));
