@@ -23,7 +23,7 @@ export function RootNavigator({ session }: Props): ReactElement {
     case 'restoreFailed':
       return (
         <Screen>
-          <ErrorState title="Your register didn’t open" onRetry={restoreSession} />
+          <ErrorState title="Your register could not be opened" onRetry={restoreSession} />
         </Screen>
       );
     case 'signedOut':

@@ -23,7 +23,7 @@ export function MovementRepairScreen({ route, navigation }: ScreenProps<'Movemen
       <Screen header={<StackHeader onBack={navigation.goBack} />}>
         <EmptyState
           illustration="register"
-          title="Nothing is missing now"
+          title="Nothing is missing"
           message="This part of the history has been corrected."
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />

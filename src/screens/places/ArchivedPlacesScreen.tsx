@@ -17,21 +17,18 @@ export function ArchivedPlacesScreen({ navigation }: ScreenProps<'ArchivedPlaces
   return (
     <Screen header={<StackHeader title="Archived places" onBack={navigation.goBack} />}>
       <QueryBoundary query={query}>
-        {({ places, horses }) => (
-          <PlaceList
-            places={places.filter((place) => place.archived)}
-            horses={horses}
-            emptyState={
-              <EmptyState
-                isCompact
-                illustration="places"
-                title="No archived places"
-                message="All your places are in use."
-                action={{ label: 'Back to Places', onPress: navigation.goBack }}
-              />
-            }
-          />
-        )}
+        {({ places, horses }) =>
+          places.some((place) => place.archived) ? (
+            <PlaceList places={places.filter((place) => place.archived)} horses={horses} />
+          ) : (
+            <EmptyState
+              illustration="places"
+              title="No archived places"
+              message="All your places are in use."
+              action={{ label: 'Back to Places', onPress: navigation.goBack }}
+            />
+          )
+        }
       </QueryBoundary>
     </Screen>
   );

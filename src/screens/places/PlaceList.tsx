@@ -12,7 +12,7 @@ import { PlaceCard } from './PlaceCard';
 type Props = {
   readonly places: readonly Place[];
   readonly horses: readonly HorseSummary[];
-  readonly emptyState: ReactElement;
+  readonly emptyState?: ReactElement;
   readonly footer?: ReactElement | null;
 };
 

@@ -38,7 +38,7 @@ export function ReferralScreen({ navigation }: ScreenProps<'Referral'>): ReactEl
         <QueryBoundary query={query}>
           {() => (
             <ErrorState
-              title="Your code isn’t here yet"
+              title="No referral code yet"
               message="It arrives with this phone’s first sync, which needs a connection."
               onRetry={startSync}
             />

@@ -15,6 +15,8 @@ import { formatCount, formatNameList } from '@/utils/text';
 import { HorseAvatar, HorseAvatarStack } from './HorseAvatar';
 import { HorsePickerSheet } from './HorsePickerSheet';
 
+const MAX_CIRCLE_COUNT = 3;
+
 type Props = {
   /** The key of the array of horse ids in Formik's values. */
   readonly name: string;
@@ -80,9 +82,12 @@ function getRowProps(horses: readonly HorseSummary[], places: readonly Place[]):
       leading: <HorseAvatar horse={firstHorse} />,
     };
   }
+  // The "+N" circle replaces the last portrait, and "N more" must give the same count.
+  const nameCount = horses.length > MAX_CIRCLE_COUNT ? MAX_CIRCLE_COUNT - 1 : horses.length;
+  const names = horses.map((horse) => horse.name);
   return {
     title: formatCount(horses.length, 'horse'),
-    subtitle: formatNameList(horses.map((horse) => horse.name)),
-    leading: <HorseAvatarStack horses={horses} maxCount={3} />,
+    subtitle: formatNameList(names, nameCount),
+    leading: <HorseAvatarStack horses={horses} maxCount={MAX_CIRCLE_COUNT} />,
   };
 }
