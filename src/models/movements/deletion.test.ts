@@ -11,6 +11,7 @@ import {
   MEADOW,
   RULE_CONTEXT,
 } from '@/test/movementBuilders';
+import { collapseWhitespace } from '@/utils/text';
 
 import { proposeDeletion } from './deletion';
 import { describeDeletion } from './deletionText';
@@ -94,11 +95,10 @@ describe('describeDeletion', () => {
 
     const text = describeDeletion('Éclair', drafts[0]!, drafts, RULE_CONTEXT);
 
-    expect(text).toMatchObject({
-      title: 'Delete this move?',
-      message:
-        'This will be removed from Éclair’s history:\n\n• The move to River Meadow on 1 Jan 2027, 09:00',
-    });
+    expect(text.title).toBe('Delete this move?');
+    expect(collapseWhitespace(text.message)).toBe(
+      'The move to River Meadow on 1 Jan 2027, 09:00 will be removed from Éclair’s history.',
+    );
   });
 
   it('warns about a record older than 30 days', () => {

@@ -11,7 +11,7 @@ interface DeletionText {
   readonly successMessage: string;
 }
 
-/** Lists the `drafts` that deleting `movement` removes. The two halves of a transfer are one line. */
+/** Lists the `drafts` that deleting `movement` removes. The two halves of a transfer are named once. */
 export function describeDeletion(
   horseName: string,
   movement: MovementDraft,
@@ -21,11 +21,10 @@ export function describeDeletion(
   const noun = getMovementNoun(movement);
   const listedMovements = [...new Set(drafts.map((draft) => getEditTarget(drafts, draft).movement))];
   const includesNext = listedMovements.length > 1;
+  const descriptions = listedMovements.map((listed) => describeMovement(listed, places));
   const paragraphs = [
-    includesNext
-      ? `The next movement cannot stand without this ${noun}. Both will be removed from ${horseName}’s history:`
-      : `This will be removed from ${horseName}’s history:`,
-    listedMovements.map((listed) => `• The ${describeMovement(listed, places)}`).join('\n'),
+    includesNext && `The next movement cannot stand without this ${noun}.`,
+    `The ${descriptions.join(' and the ')} will be removed from ${horseName}’s history.`,
     drafts.some(({ reason }) => reason === 'death') && 'The death will no longer be recorded.',
     drafts.some(({ at }) => isOldRecord(at, now)) && OLD_RECORD_WARNING,
   ];

@@ -64,7 +64,7 @@ describe('deleting a movement', () => {
     await pressButton('Delete entry');
 
     expect(
-      screen.getByText(/The entry at Main Barn on 1 Jan.*The exit from Main Barn on 2 Jan/),
+      screen.getByText(/The entry at Main Barn on 1 Jan.*the exit from Main Barn on 2 Jan/),
     ).toBeOnTheScreen();
   });
 
