@@ -102,6 +102,7 @@ describe('CSV', () => {
     ['the keeper number', 'Keeper number,"=""0012345"""'],
     ['the keeper’s country', 'Country,Belgium'],
     ['the export date', 'Export date,2027-01-09,09:41'],
+    ['the period, with ordinary spaces', 'Period,1 Jan 2026 – 31 Dec 2026'],
     ['a horse present at the start', `${CSV_PLACE},2018-03-14,10:00,${CSV_HORSE},,`],
     [
       'a movement in local time',

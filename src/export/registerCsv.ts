@@ -5,6 +5,7 @@ import type { Place } from '@/models/records';
 import type { HorseIdentity } from '@/models/register/rows';
 import { ALL_PLACES_LABEL, formatDateRange } from '@/models/register/text';
 import { type Timestamp, toDateString } from '@/utils/dates';
+import { collapseWhitespace } from '@/utils/text';
 
 import { type CsvRow, formatCsv } from './csv';
 import { DOCUMENT_TITLE, type RegisterDocument } from './registerDocument';
@@ -32,7 +33,8 @@ function buildSummaryRows(register: RegisterDocument): CsvRow[] {
     ['Keeper number', { identifier: register.keeperNumber }],
     ['Country', register.keeperCountry],
     ['Export date', ...getDateAndTimeFields(register.exportedAt)],
-    ['Period', formatDateRange(register.period)],
+    // A formatted date has no-break spaces, which a spreadsheet's search does not match.
+    ['Period', collapseWhitespace(formatDateRange(register.period))],
     ['Places', register.selectedPlaceName ?? ALL_PLACES_LABEL],
   ];
 }

@@ -89,6 +89,6 @@ describe('validateBirthDate', () => {
   });
 
   it('rejects a day after the first movement and gives that movement’s date', () => {
-    expect(validateBirthDate('2026-05-03', '2026-05-02T10:00:00.000Z', NOW)).toContain('2 May 2026');
+    expect(validateBirthDate('2026-05-03', '2026-05-02T10:00:00.000Z', NOW)).toMatch(/2\sMay\s2026/);
   });
 });

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { HorseStatus } from '@/models/horse';
 import { BARN, PLACES, RULE_CONTEXT } from '@/test/movementBuilders';
+import { collapseWhitespace } from '@/utils/text';
 
 import { describeHorseStatus, describePresence } from './horseStatusText';
 
@@ -17,7 +18,7 @@ describe('describeHorseStatus', () => {
     ['At Main Barn since 3 Oct 2020', { currentPlaceId: BARN.id }],
     ['Deceased', { isDeceased: true }],
   ])('returns "%s"', (expectedText, overrides) => {
-    expect(describeHorseStatus(buildStatus(overrides), PLACES)).toBe(expectedText);
+    expect(collapseWhitespace(describeHorseStatus(buildStatus(overrides), PLACES))).toBe(expectedText);
   });
 });
 
@@ -28,6 +29,8 @@ describe('describePresence', () => {
     ['Main Barn since 3 Oct 2020', { currentPlaceId: BARN.id }],
     ['Deceased · left 3 Oct 2020', { isDeceased: true }],
   ])('returns "%s"', (expectedText, overrides) => {
-    expect(describePresence(buildStatus(overrides), PLACES, RULE_CONTEXT.now)).toBe(expectedText);
+    const text = describePresence(buildStatus(overrides), PLACES, RULE_CONTEXT.now);
+
+    expect(collapseWhitespace(text)).toBe(expectedText);
   });
 });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { APOLLO, buildActDueAt, WEEKLY } from '@/test/plannerRecords';
+import { collapseWhitespace } from '@/utils/text';
 
 import { describeActDeletion, describeReminderTime, formatDue, formatReminderTitle } from './plannedActText';
 
@@ -12,7 +13,7 @@ describe('formatDue', () => {
     ['2027-01-09T08:00', 'Overdue since 08:00'],
     ['2027-01-21T08:30', '21 Jan, 08:30'],
   ])('formats %s as "%s"', (localDueAt, expected) => {
-    expect(formatDue(buildActDueAt(localDueAt), NOW, false)).toBe(expected);
+    expect(collapseWhitespace(formatDue(buildActDueAt(localDueAt), NOW, false))).toBe(expected);
   });
 
   it('never calls a finished act overdue', () => {
@@ -25,7 +26,7 @@ describe('formatReminderTitle', () => {
     ['2027-01-10T08:30', 'Farrier tomorrow at 08:30'],
     ['2027-01-14T08:30', 'Farrier on 14 Jan at 08:30'],
   ])('formats %s as "%s"', (localDueAt, expected) => {
-    expect(formatReminderTitle(buildActDueAt(localDueAt), NOW)).toBe(expected);
+    expect(collapseWhitespace(formatReminderTitle(buildActDueAt(localDueAt), NOW))).toBe(expected);
   });
 });
 

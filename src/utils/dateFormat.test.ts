@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import {
   formatAge,
+  formatDate,
   formatDateTime,
   formatDayHeading,
   formatDuration,
@@ -13,14 +14,25 @@ import {
   formatTime,
   formatTimeAgo,
 } from './dateFormat';
+import { collapseWhitespace } from './text';
 
 const NOW = new Date(2027, 0, 9, 9, 41);
+
+describe('line breaks', () => {
+  it('joins the parts of a short date with no-break spaces', () => {
+    expect(formatDate('2027-03-14')).toBe('14\u00a0Mar\u00a02027');
+  });
+
+  it('joins the parts of a time ago with no-break spaces', () => {
+    expect(formatTimeAgo('2027-01-08T08:00', NOW)).toBe('Yesterday,\u00a008:00');
+  });
+});
 
 describe('time zones', () => {
   afterEach(() => vi.unstubAllEnvs());
 
   it('shows a timestamp in the local time zone', () => {
-    expect(formatDateTime('2026-11-02T16:30:00.000Z')).toBe('2 Nov 2026, 17:30');
+    expect(collapseWhitespace(formatDateTime('2026-11-02T16:30:00.000Z'))).toBe('2 Nov 2026, 17:30');
   });
 
   it('shows a date string as the same day west of UTC', () => {
@@ -50,7 +62,7 @@ describe('relative dates', () => {
     [formatDayHeading, '2027-01-10', 'Tomorrow, Sunday 10 January'],
     [formatDayHeading, '2027-01-21', 'Thursday 21 January'],
   ])('%o formats %s as "%s"', (formatValue, value, expectedText) => {
-    expect(formatValue(value, NOW)).toBe(expectedText);
+    expect(collapseWhitespace(formatValue(value, NOW))).toBe(expectedText);
   });
 });
 
@@ -63,7 +75,7 @@ describe('formatTimeAgo', () => {
     ['2027-01-06T08:00', 'Wednesday, 08:00'],
     ['2027-01-02T08:00', '2 Jan'],
   ])('formats %s as "%s"', (value, expectedText) => {
-    expect(formatTimeAgo(value, NOW)).toBe(expectedText);
+    expect(collapseWhitespace(formatTimeAgo(value, NOW))).toBe(expectedText);
   });
 });
 

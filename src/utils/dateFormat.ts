@@ -12,11 +12,16 @@ import { formatCount } from './text';
 
 export type DateInput = Date | DateString | Timestamp;
 
+const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_NAMES: Readonly<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 // parseISO reads a DateString in the device's time zone; the Date constructor would read it as UTC.
 function parseDateInput(value: DateInput): Date {
   return typeof value === 'string' ? parseISO(value) : value;
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, NO_BREAK_SPACE);
 }
 
 // Constructing an Intl.DateTimeFormat is slow on Android, so each one is created once, on first use.
@@ -29,7 +34,9 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (value: DateInput
       undefined,
       options,
     ));
-    return format.format(date);
+    const text = format.format(date);
+    // A date with a long month name may be wider than a line of large text, so it stays breakable.
+    return options.month === 'long' ? text : preventLineBreaks(text);
   };
 }
 
@@ -108,10 +115,10 @@ export function formatTimeAgo(value: DateInput, now = new Date()): string {
   const minuteCount = differenceInMinutes(now, date);
   const dayCount = differenceInCalendarDays(now, date);
   if (minuteCount < 1) return 'Just now';
-  if (minuteCount < 60) return `${minuteCount} min ago`;
-  if (dayCount === 0) return `${Math.floor(minuteCount / 60)} h ago`;
-  if (dayCount < 7) return `${getRelativeDayName(date, now) ?? formatWeekday(date)}, ${formatTime(date)}`;
-  return formatShortDate(date, now);
+  if (minuteCount < 60) return preventLineBreaks(`${minuteCount} min ago`);
+  if (dayCount === 0) return preventLineBreaks(`${Math.floor(minuteCount / 60)} h ago`);
+  if (dayCount >= 7) return formatShortDate(date, now);
+  return preventLineBreaks(`${getRelativeDayName(date, now) ?? formatWeekday(date)}, ${formatTime(date)}`);
 }
 
 /** "Same day", "68 days" under three months, "14 months" under two years, then "3 years". */

@@ -10,6 +10,7 @@ import {
   MEADOW,
   PLACES,
 } from '@/test/movementBuilders';
+import { collapseWhitespace } from '@/utils/text';
 
 import { describeConflict } from './conflictText';
 import { findConflicts } from './conflicts';
@@ -36,6 +37,6 @@ describe('describeConflict', () => {
   ])('explains %s', (_description, steps, expectedText) => {
     const [conflict] = findConflicts(buildHistory(ECLAIR, ...steps));
 
-    expect(describeConflict(ECLAIR.name, conflict!, PLACES)).toBe(expectedText);
+    expect(collapseWhitespace(describeConflict(ECLAIR.name, conflict!, PLACES))).toBe(expectedText);
   });
 });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { BARN, BIJOU, buildEntry, buildHistory, ECLAIR, PLACES } from '@/test/movementBuilders';
+import { collapseWhitespace } from '@/utils/text';
 
 import { describeViolation } from './violationText';
 
@@ -26,12 +27,11 @@ describe('describeViolation', () => {
 
     const text = describeViolation({ code: 'before_latest', movement: movement! }, [ECLAIR], PLACES);
 
-    expect(text).toEqual({
-      field: 'at',
-      title: 'Choose 1 Jan 2027, 09:00 or later.',
-      body:
-        'This must follow Éclair’s entry at Main Barn on 1 Jan 2027, 09:00. If that date is wrong, edit that ' +
+    expect(text.field).toBe('at');
+    expect(collapseWhitespace(text.title)).toBe('Choose 1 Jan 2027, 09:00 or later.');
+    expect(collapseWhitespace(text.body)).toBe(
+      'This must follow Éclair’s entry at Main Barn on 1 Jan 2027, 09:00. If that date is wrong, edit that ' +
         'entry first. To add older history, delete the later movements, then record them all from oldest to newest.',
-    });
+    );
   });
 });

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { collapseWhitespace } from '@/utils/text';
+
 import { formatDateRange, formatPresenceTotal } from './text';
 
 describe('formatDateRange', () => {
@@ -10,7 +12,7 @@ describe('formatDateRange', () => {
     ['2026-06-01', '2026-06-01', '1 Jun 2026'],
     ['2026-06-01', '2026-06-30', '1 Jun 2026 – 30 Jun 2026'],
   ])('formats %s to %s as "%s"', (startDate, endDate, expectedText) => {
-    expect(formatDateRange({ startDate, endDate })).toBe(expectedText);
+    expect(collapseWhitespace(formatDateRange({ startDate, endDate }))).toBe(expectedText);
   });
 });
 

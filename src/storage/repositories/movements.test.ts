@@ -199,7 +199,7 @@ describe('insertMissingMovement', () => {
   it('rejects a time after the next movement', async () => {
     const history = buildHistory(ECLAIR, buildEntry(BARN), buildEntry(MEADOW));
 
-    await expect(insertBeforeLatest(history)).rejects.toThrow('Choose 2 Jan 2027, 09:00 or earlier.');
+    await expect(insertBeforeLatest(history)).rejects.toThrow(/Choose 2\sJan\s2027, 09:00 or earlier/);
   });
 
   it('rejects a history without a conflict', async () => {
