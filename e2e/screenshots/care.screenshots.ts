@@ -1,11 +1,12 @@
 import { openTab } from '../support/app';
-import { openHorse, pressButton } from './support/actions';
+import { chooseFromLibrary, openHorse, PHOTO_PATH, pressButton, selectRadio } from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
 import { test } from './support/fixtures';
 
+test.beforeEach(({ page }) => signInToDemoAccount(page));
+
 test('edit and record', async ({ page }) => {
-  await signInToDemoAccount(page);
   await openHorse(page, 'Bijou');
   await openTab(page, 'Care');
   await pressButton(page, /^Eqvalan Duo/);
@@ -29,4 +30,15 @@ test('edit and record', async ({ page }) => {
   await captureScrolledScreen(page, 'form-schedule-next', 'Schedule next');
   await pressButton(page, 'More details');
   await captureScrolledScreen(page, 'form-more-details', /^Withdrawal period/);
+});
+
+test('group care with a new prescription', async ({ page }) => {
+  await openTab(page, 'Places');
+  await pressButton(page, /^River Meadow/);
+  await pressButton(page, 'Care');
+  await selectRadio(page, 'Deworming');
+  await captureScreen(page, 'form-group', 'Mark as done in the planner');
+  await pressButton(page, 'Attach a prescription');
+  await chooseFromLibrary(page, PHOTO_PATH);
+  await captureScrolledScreen(page, 'form-new-prescription', 'Add a page');
 });

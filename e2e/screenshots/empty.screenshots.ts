@@ -1,5 +1,5 @@
 import { getField, openTab, signInWithRecords } from '../support/app';
-import { pressButton, selectRadio } from './support/actions';
+import { chooseFromLibrary, PHOTO_PATH, pressButton, selectRadio } from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { test } from './support/fixtures';
 
@@ -9,8 +9,15 @@ test('an account without records', async ({ page }) => {
   await captureScreen(page, 'places', 'Add your first holding place');
   await openTab(page, 'Planner');
   await captureScreen(page, 'planner', 'Nothing planned yet');
+  await pressButton(page, 'Plan an act');
+  await pressButton(page, /^Horses:/);
+  await captureScreen(page, 'picker-horses', 'Add one in the Horses tab first.');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
   await openTab(page, 'Register');
   await captureScreen(page, 'register', 'No movements yet');
+  await openTab(page, 'Present on a date');
+  await captureScreen(page, 'register-presence', 'No horses present');
   await pressButton(page, 'Notifications');
   await captureScreen(page, 'notifications', 'No notifications');
   await pressButton(page, 'Back');
@@ -28,6 +35,14 @@ test('an account without records', async ({ page }) => {
   await captureScrolledScreen(page, 'horse-plan', /^Nothing planned/);
   await openTab(page, 'Prescriptions');
   await captureScrolledScreen(page, 'horse-prescriptions', 'No prescriptions yet');
+  await pressButton(page, 'Add a prescription');
+  await chooseFromLibrary(page, PHOTO_PATH);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Care record:/);
+  await captureScreen(page, 'picker-care', /^You can attach/);
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'Record entry');
   await captureScreen(page, 'movement-form', 'Add a place first');
 });

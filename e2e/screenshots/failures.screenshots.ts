@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { buildHorse } from '@/test/builders';
 
-import { getField, openTab, signInWithRecords } from '../support/app';
+import { getField, getText, openTab, signInWithRecords } from '../support/app';
 import { openHorse, pressButton, searchFor } from './support/actions';
-import { captureScreen } from './support/capture';
+import { captureScreen, captureWhenVisible } from './support/capture';
 import { test } from './support/fixtures';
 
 const TABS = ['Horses', 'Places', 'Planner', 'Register', 'Settings'];
@@ -47,6 +47,48 @@ test('failed queries', async ({ page }) => {
     await openTab(page, tab);
     await captureScreen(page, `error-${tab.toLowerCase()}`, 'Retry');
   }
+});
+
+test('failed database open', async ({ page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'Worker'));
+  await page.reload();
+  await captureScreen(page, 'error-database', 'Your register could not be opened');
+});
+
+test('loading detail', async ({ page }) => {
+  await searchFor(page, 'Bijou');
+  await page.evaluate(interceptStatements, 'stall' as const);
+  await openHorse(page, 'Bijou');
+  await captureWhenVisible(page.getByLabel('Loading'), 'loading-detail');
+});
+
+test('failed and pending exports', async ({ page }) => {
+  await openTab(page, 'Register');
+  await pressButton(page, 'Export');
+  await page.evaluate(() => localStorage.setItem('documents.failure', 'printTimeout'));
+  await pressButton(page, /^PDF document/);
+  await captureScreen(page, 'export-timeout', 'The PDF took too long');
+  await page.evaluate(() => localStorage.setItem('documents.failure', 'diskFull'));
+  await pressButton(page, 'Export as CSV');
+  await captureScreen(page, 'export-disk-full', /storage is full/);
+  await page.evaluate(interceptStatements, 'fail' as const);
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'export-failed', 'Your records have not been changed.');
+  await page.evaluate(interceptStatements, 'stall' as const);
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'export-pending', 'Register');
+});
+
+test('failed action', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Notifications.*Remind/);
+  await getText(page, 'Notify me about').waitFor();
+  await page.evaluate(interceptStatements, 'fail' as const);
+  await page.getByRole('switch', { name: /^Reminders/ }).click();
+  await captureScreen(page, 'action-failed', /try again/i);
+  await pressButton(page, /^Default reminder/);
+  await pressButton(page, 'Save');
+  await captureWhenVisible(page.getByRole('alert'), 'sheet-save-failed');
 });
 
 test('failed and pending saves', async ({ page }) => {

@@ -1,5 +1,5 @@
-import { getField, openTab } from '../support/app';
-import { openHorse, pressButton, searchFor, selectRadio } from './support/actions';
+import { getField, openTab, takePhoto } from '../support/app';
+import { openHorse, pauseCamera, pressButton, searchFor, selectRadio } from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
 import { test } from './support/fixtures';
@@ -10,6 +10,11 @@ test('list and detail', async ({ page }) => {
   await captureScreen(page, 'list', 'Apollo');
   await searchFor(page, 'zzz');
   await captureScreen(page, 'no-results', 'No horses found');
+
+  await selectRadio(page, /^Main Barn/);
+  await searchFor(page, 'Bijou');
+  await captureScreen(page, 'filter-no-match', 'No match in this filter');
+  await pressButton(page, 'Show all horses');
 
   await openHorse(page, 'Éclair');
   await captureScreen(page, 'detail', 'Entered River Meadow');
@@ -51,4 +56,23 @@ test('forms', async ({ page }) => {
   await captureScreen(page, 'edit', 'Edit horse');
   await pressButton(page, 'Delete horse');
   await captureScreen(page, 'edit-delete-dialog', 'Cancel');
+});
+
+test('portrait', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await pressButton(page, 'Add a horse');
+  await pressButton(page, 'Add a photo');
+  await pressButton(page, 'Take a photo');
+  await takePhoto(page);
+  await pauseCamera(page);
+  await captureScreen(page, 'form-camera', 'Done');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Change photo');
+  await captureScreen(page, 'form-change-photo-sheet', 'Remove photo');
+  await pressButton(page, 'Dismiss');
+
+  await getField(page, 'Name').fill('Quartz');
+  await selectRadio(page, 'Gelding');
+  await pressButton(page, 'Save and add another');
+  await captureScreen(page, 'form-add-another', /^Quartz/);
 });

@@ -43,3 +43,47 @@ test('refused entry, move, edit and exit', async ({ page }) => {
   await pressButton(page, 'Save exit');
   await captureScreen(page, 'exit-death-dialog', 'Record death');
 });
+
+test('refused exits', async ({ page }) => {
+  await pressButton(page, 'Record entry for Caramel');
+  await selectRadio(page, 'Exit');
+  await captureScrolledScreen(page, 'exit-refused', 'Caramel is not at any of your places.');
+  await pressButton(page, /^Horses:/);
+  await page.getByRole('checkbox', { name: /^Apollo/ }).click();
+  await pressButton(page, 'Done');
+  await captureScrolledScreen(page, 'exit-refused-group', 'Edit last exit');
+
+  await pressButton(page, 'Continue without Caramel');
+  await pressButton(page, /^Date:/);
+  await pressButton(page, 'Choose year and month');
+  await selectRadio(page, String(new Date().getFullYear() - 2));
+  await selectRadio(page, 'March');
+  await page.getByRole('radio', { name: '14 March' }).click();
+  await pressButton(page, 'Set date');
+  await captureScrolledScreen(page, 'exit-refused-time', /^This must follow/);
+  await pressButton(page, 'Use that time');
+  await pressButton(page, 'Add a note');
+  await captureScrolledScreen(page, 'exit-note', /^Note/);
+});
+
+test('corrections to an old entry', async ({ page }) => {
+  await openHorse(page, 'Caramel');
+  await pressButton(page, /^Entered Main Barn/);
+  await selectRadio(page, 'Top Field');
+  await captureScreen(page, 'edit-place', /^This also changes/);
+  await pressButton(page, 'Save entry');
+  await captureScreen(page, 'edit-old-record-dialog', 'Save anyway');
+  await pressButton(page, 'Save anyway');
+  await pressButton(page, 'Back');
+
+  await openHorse(page, 'Olympe');
+  await pressButton(page, /^Left Main Barn/);
+  await pressButton(page, 'Delete exit');
+  await captureScreen(page, 'edit-delete-pair-dialog', 'Cancel');
+  await page.reload();
+
+  await openHorse(page, 'Hermès');
+  await pressButton(page, /^Entered Main Barn/);
+  await pressButton(page, 'Delete entry');
+  await captureScreen(page, 'edit-delete-refused-dialog', 'A later movement depends on this one.');
+});

@@ -1,6 +1,8 @@
-import { openTab } from '../support/app';
+import { buildPlace } from '@/test/builders';
+
+import { openTab, signInWithRecords } from '../support/app';
 import { pressButton } from './support/actions';
-import { captureScreen } from './support/capture';
+import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
 import { test } from './support/fixtures';
 
@@ -10,12 +12,17 @@ test('list, detail and form', async ({ page, context }) => {
   await captureScreen(page, 'list', 'Main Barn');
   await pressButton(page, 'Add a place');
   await captureScreen(page, 'form', 'New place');
+  await pressButton(page, 'Save place');
+  await captureScreen(page, 'form-error', 'Enter the place’s name.');
   await pressButton(page, 'Close');
 
   await pressButton(page, /^River Meadow/);
   await captureScreen(page, 'detail', 'Bijou');
   await page.getByRole('checkbox', { name: /^Bijou/ }).click();
   await captureScreen(page, 'detail-selection', /^Move \d/);
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Select none');
+  await captureScreen(page, 'detail-no-selection', 'Move horses');
   await openTab(page, 'Movements');
   await captureScreen(page, 'detail-movements', /^Transfer/);
   await pressButton(page, 'Edit place');
@@ -36,4 +43,30 @@ test('list, detail and form', async ({ page, context }) => {
   await captureScreen(page, 'archived-list', 'Old Orchard');
   await pressButton(page, /^Old Orchard/);
   await captureScreen(page, 'archived-detail', /^Transfer/);
+});
+
+test('a place without movements', async ({ page }) => {
+  await signInWithRecords(page, { place: [buildPlace({ name: 'Main Barn' })] });
+  await openTab(page, 'Places');
+  await pressButton(page, /^Main Barn/);
+  await openTab(page, 'Movements');
+  await captureScreen(page, 'detail-no-movements', 'No movements yet');
+  await openTab(page, 'Present 0');
+  await pressButton(page, 'Edit place');
+  await pressButton(page, 'Delete place');
+  await captureScreen(page, 'edit-delete-dialog', 'Delete Main Barn?');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Archive place/);
+  await captureScreen(page, 'archived-detail-empty', 'Restore this place to record entries.');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'list-all-archived', 'Every place is archived');
+  await pressButton(page, /^Archived places/);
+  await pressButton(page, /^Main Barn/);
+  await pressButton(page, 'Edit place');
+  await captureScrolledScreen(page, 'archived-edit', 'It takes entries again.');
+  await pressButton(page, /^Restore place/);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'archived-list-empty', 'No archived places');
 });

@@ -1,4 +1,6 @@
-import { openTab } from '../support/app';
+import { buildHorse, buildPlannedAct } from '@/test/builders';
+
+import { openTab, signInWithRecords } from '../support/app';
 import { pressButton, selectRadio } from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
@@ -37,4 +39,17 @@ test('views, detail and form', async ({ page }) => {
   await captureScrolledScreen(page, 'form-reminder', 'How long before');
   await pressButton(page, 'Save act');
   await captureScreen(page, 'form-errors', /^Choose (at least|a horse)/);
+});
+
+test('completion of the only act', async ({ page }) => {
+  const horse = buildHorse();
+  await signInWithRecords(page, { horse: [horse], plannedAct: [buildPlannedAct({ horseIds: [horse.id] })] });
+  await openTab(page, 'Planner');
+  await pressButton(page, 'Allow notifications');
+  await openTab(page, 'List');
+  await pressButton(page, 'Done and skipped');
+  await captureScreen(page, 'history-empty', 'Nothing here yet');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Mark .*done/);
+  await captureScreen(page, 'list-all-done', 'All done');
 });

@@ -1,6 +1,10 @@
+import type { Route } from '@playwright/test';
+
+import { MAX_PAGE_COUNT } from '@/models/prescription';
+
 import { getText, openTab, takePhoto } from '../support/app';
-import { openHorse, pressButton } from './support/actions';
-import { captureScreen } from './support/capture';
+import { chooseFromLibrary, openHorse, pauseCamera, PHOTO_PATH, pressButton } from './support/actions';
+import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
 import { test } from './support/fixtures';
 
@@ -33,6 +37,41 @@ test('detail, viewer, form and denied camera', async ({ page }) => {
   await captureScreen(page, 'camera-denied', 'Allow camera in Settings');
 });
 
+test('library', async ({ page }) => {
+  await pressButton(page, 'Add a prescription');
+  await chooseFromLibrary(page, { name: 'corrupt.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
+  await captureScreen(page, 'library-unreadable', /couldn’t be read/);
+  await chooseFromLibrary(page, PHOTO_PATH);
+  await captureScreen(page, 'library-selection', '1 page');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Remove page 1');
+  await pressButton(page, 'Save prescription');
+  await captureScreen(page, 'form-error', 'Add at least one page.');
+});
+
+test('page limit', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await pressButton(page, 'Add a prescription');
+  await chooseFromLibrary(page, Array<string>(MAX_PAGE_COUNT).fill(PHOTO_PATH));
+  await pauseCamera(page);
+  await captureScreen(page, 'camera-page-limit', /holds up to/);
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'form-page-limit', 'New prescription');
+});
+
+test('camera in use by another app', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  // The permission request passes `video: true`; the preview passes constraints.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      if (constraints?.video === true) return new MediaStream();
+      throw new DOMException('Could not start video source', 'NotReadableError');
+    };
+  });
+  await pressButton(page, 'Add a prescription');
+  await captureScreen(page, 'camera-failed', 'The camera didn’t start');
+});
+
 test('camera and uploads', async ({ page, context }) => {
   await context.grantPermissions(['camera']);
   await context.setOffline(true);
@@ -40,14 +79,23 @@ test('camera and uploads', async ({ page, context }) => {
   await takePhoto(page);
   await getText(page, '1 page').waitFor();
   await takePhoto(page);
-  await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
+  await pauseCamera(page);
   await captureScreen(page, 'camera', '2 pages');
   await pressButton(page, 'Done');
   await captureScreen(page, 'form', 'New prescription');
   await pressButton(page, 'Save prescription');
   await captureScreen(page, 'upload-pending', 'Pending upload');
 
-  await page.route('**/media/*', (route) => route.fulfill({ status: 413 }));
+  const uploadRoute = new Promise<Route>((resolve) => void page.route('**/media/*', resolve));
   await context.setOffline(false);
+  await captureScreen(page, 'upload-in-progress', 'Sending');
+
+  await page.route('**/media/*', (route) => route.fulfill({ status: 413 }));
+  await (await uploadRoute).fulfill({ status: 413 });
   await captureScreen(page, 'upload-failed', 'Failed');
+  await pressButton(page, 'Back');
+  await captureScrolledScreen(page, 'upload-pending-list', 'Pending upload');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await captureScrolledScreen(page, 'upload-pending-settings', '2 pending photos');
 });

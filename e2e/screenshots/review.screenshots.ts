@@ -15,6 +15,12 @@ const consecutiveEntries = [
   buildMovement({ horseId: apollo.id, placeId: barn.id }),
   buildMovement({ horseId: apollo.id, placeId: meadow.id, at: '2026-03-01T09:00:00.000Z' }),
 ];
+const missingExit = buildMovement({
+  horseId: apollo.id,
+  placeId: barn.id,
+  type: 'exit',
+  at: '2026-02-01T09:00:00.000Z',
+});
 
 test('conflicting edits from another device', async ({ page }) => {
   const { api } = await signInWithRecords(page, {
@@ -35,7 +41,9 @@ test('conflicting edits from another device', async ({ page }) => {
   await pressButton(page, 'Dismiss');
   await pressButton(page, 'Add missing exit');
   await captureScreen(page, 'movements-repair', 'Save exit');
-  await pressButton(page, 'Close');
+  await pushRecords(api, { movement: [missingExit] });
+  await captureScreen(page, 'movements-repaired', 'Nothing is missing');
+  await pressButton(page, 'Go back');
   await pressButton(page, 'Back');
 
   await openTab(page, 'Horses');

@@ -1,10 +1,14 @@
+import type { Route } from '@playwright/test';
+
 import { buildHorse } from '@/test/builders';
 
-import { enterSmsCode, getField, openTab, signInWithRecords } from '../support/app';
-import { openHorse, pressButton } from './support/actions';
-import { captureScreen } from './support/capture';
+import { enterSmsCode, getButton, getField, openTab, signInWithRecords } from '../support/app';
+import { mockApiError, openHorse, pressButton } from './support/actions';
+import { captureScreen, captureWhenVisible } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
 import { test } from './support/fixtures';
+
+const FAILURE_COUNT_TO_NOTIFY = 5;
 
 test('overview and account', async ({ page }) => {
   await signInToDemoAccount(page);
@@ -28,6 +32,10 @@ test('referral activation and account deletion', async ({ page, context }) => {
   await context.setOffline(true);
   await captureScreen(page, 'referral-offline', /needs a connection/);
   await context.setOffline(false);
+  await mockApiError(page, '**/auth/code', 'sms_unavailable');
+  await pressButton(page, 'Activate');
+  await captureScreen(page, 'referral-error', /^We couldn’t send/);
+  await page.unroute('**/auth/code');
   await pressButton(page, 'Activate');
   await pressButton(page, 'Hide banner');
   await captureScreen(page, 'referral-code', '6-digit code');
@@ -54,6 +62,8 @@ test('pending and rejected changes', async ({ page, context }) => {
   await pressButton(page, 'Back');
   await openTab(page, 'Settings');
   await captureScreen(page, 'sync-pending', '1 pending change');
+  await pressButton(page, 'Sync now');
+  await captureScreen(page, 'sync-offline', /^You’re offline/);
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'sign-out-pending-dialog', 'Stay signed in');
   await pressButton(page, 'Stay signed in');
@@ -66,4 +76,35 @@ test('pending and rejected changes', async ({ page, context }) => {
   await captureScreen(page, 'sync-rejected', '1 rejected change');
   await pressButton(page, /^1 rejected change/);
   await captureScreen(page, 'sync-rejected-list', 'Open and fix');
+  await page.unroute('**/sync/push');
+  await pressButton(page, 'Send again');
+  await captureScreen(page, 'sync-rejected-empty', 'Nothing to fix');
+});
+
+test('unreachable server', async ({ page }) => {
+  await signInToDemoAccount(page);
+  await openTab(page, 'Settings');
+  const pullRoute = new Promise<Route>((resolve) => void page.route('**/sync/pull*', resolve));
+  await pressButton(page, 'Sync now');
+  await captureWhenVisible(getButton(page, 'Syncing…'), 'sync-in-progress');
+
+  await page.route('**/sync/pull*', (route) => route.abort());
+  await (await pullRoute).abort();
+  await captureScreen(page, 'sync-failed', /^The last sync failed/);
+  for (let attempt = 0; attempt < FAILURE_COUNT_TO_NOTIFY; attempt += 1) await pressButton(page, 'Sync now');
+  await pressButton(page, /^Notifications.*unread/);
+  await captureScreen(page, 'sync-problem-notification', 'Sync problem');
+});
+
+test('referral that has not been pulled', async ({ page }) => {
+  await page.route('**/sync/pull*', async (route) => {
+    const response = await route.fetch();
+    const body: { records: { entity: string }[] } = await response.json();
+    const records = body.records.filter(({ entity }) => entity !== 'referral');
+    await route.fulfill({ response, json: { ...body, records } });
+  });
+  await signInWithRecords(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Referral/);
+  await captureScreen(page, 'referral-missing', 'No referral code yet');
 });

@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 import { getButton } from '../../support/app';
+
+export const PHOTO_PATH = 'server/dev/demo/pages/abscess.jpg';
 
 /** A sheet or a dialog is last in the document, so its button takes precedence over the screen's. */
 export async function pressButton(page: Page, name: string | RegExp) {
@@ -19,4 +21,20 @@ export async function searchFor(page: Page, text: string) {
 export async function openHorse(page: Page, name: string) {
   await searchFor(page, name);
   await pressButton(page, new RegExp(`^${name}`));
+}
+
+export async function chooseFromLibrary(page: Page, files: Parameters<FileChooser['setFiles']>[0]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(files);
+}
+
+/** A moving preview never gives a stable screenshot. */
+export async function pauseCamera(page: Page) {
+  await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
+}
+
+/** Answers each request to `url` with an error in the server's format. */
+export async function mockApiError(page: Page, url: string, code: string) {
+  await page.route(url, (route) => route.fulfill({ status: 400, json: { error: { code, message: code } } }));
 }

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { getText } from '../../support/app';
 
@@ -18,14 +18,18 @@ async function takeStableScreenshot(page: Page) {
   return screenshot;
 }
 
-/** Waits for `expectedText`, then writes screenshots/<project>/<area>-<name>.png. */
-export async function captureScreen(page: Page, name: string, expectedText: string | RegExp) {
-  await expect(getText(page, expectedText).last()).toBeVisible();
+/** Waits for `locator`, then writes screenshots/<project>/<area>-<name>.png. */
+export async function captureWhenVisible(locator: Locator, name: string) {
+  await expect(locator.last()).toBeVisible();
   const { project, file } = test.info();
   const directory = path.join(OUTPUT_DIRECTORY, project.name);
   const fileName = `${path.basename(file, '.screenshots.ts')}-${name}.png`;
   await mkdir(directory, { recursive: true });
-  await writeFile(path.join(directory, fileName), await takeStableScreenshot(page));
+  await writeFile(path.join(directory, fileName), await takeStableScreenshot(locator.page()));
+}
+
+export async function captureScreen(page: Page, name: string, expectedText: string | RegExp) {
+  await captureWhenVisible(getText(page, expectedText), name);
 }
 
 /** Scrolls `expectedText` to the middle of the screen first. */
