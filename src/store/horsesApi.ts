@@ -8,13 +8,13 @@ import {
   saveHorse,
 } from '@/storage/repositories/horses';
 
-import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createBulkReadFn, createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
 import { narrowQueryHook } from './queryResult';
 
 const horsesApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listHorses: build.query({
-      queryFn: createReadFn(listHorses),
+      queryFn: createBulkReadFn(listHorses),
       providesTags: [...REGISTER_TAGS, 'plannedAct'],
     }),
     listFlaggedHorseIds: build.query({

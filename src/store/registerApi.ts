@@ -8,7 +8,7 @@ import {
 } from '@/storage/repositories/registerMovements';
 import { listPresentHorses } from '@/storage/repositories/registerPresence';
 
-import { createReadFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createBulkReadFn, createReadFn, databaseApi, REGISTER_TAGS } from './databaseApi';
 
 interface PageRequest {
   readonly queryArg: RegisterQuery;
@@ -28,11 +28,11 @@ export const { useGetRegisterPagesInfiniteQuery, useCountMovementsByPlaceQuery, 
         providesTags: REGISTER_TAGS,
       }),
       countMovementsByPlace: build.query({
-        queryFn: createReadFn(countMovementsByPlace),
+        queryFn: createBulkReadFn(countMovementsByPlace),
         providesTags: REGISTER_TAGS,
       }),
       listPresentHorses: build.query({
-        queryFn: createReadFn(listPresentHorses),
+        queryFn: createBulkReadFn(listPresentHorses),
         providesTags: REGISTER_TAGS,
       }),
     }),

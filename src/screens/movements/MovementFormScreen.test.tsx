@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BARN, BIJOU, buildEntry, buildExit, buildHistory, ECLAIR, MEADOW } from '@/test/movementBuilders';
 import { listTimelineTitles, openHorseDetail, selectOption } from '@/test/movementScreens';
@@ -82,6 +82,18 @@ describe('movement form', () => {
     await pressButton('Save move');
 
     expect(screen.getByText('2 horses moved to Top Field')).toBeOnTheScreen();
+  });
+
+  it('updates the hidden horse list before it regains focus', async () => {
+    await openHorseDetail(presentHistory);
+    await pressButton('Move');
+    await selectOption('Top Field');
+    await pressButton('Save move');
+
+    // Not awaited, so no query can finish between the navigation and the assertion.
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(screen.getByRole('button', { name: /^Éclair/ })).toHaveTextContent(/Top Field/);
   });
 });
 
