@@ -37,8 +37,10 @@ const movementsApi = databaseApi.injectEndpoints({
 
 export const useListConflictedHorseIdsQuery = narrowQueryHook(movementsApi.useListConflictedHorseIdsQuery);
 export const useListHorseMovementsQuery = narrowQueryHook(movementsApi.useListHorseMovementsQuery);
+export const useListHorsesWithLatestMovementQuery = narrowQueryHook(
+  movementsApi.useListHorsesWithLatestMovementQuery,
+);
 export const {
-  useListHorsesWithLatestMovementQuery,
   useGetMovementWithHorseQuery,
   useGetLastUsedPlaceIdQuery,
   useListRecentCounterpartsQuery,

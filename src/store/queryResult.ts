@@ -10,11 +10,11 @@ export interface QueryResult<Data> {
 type QueryResultHook<Data, Arg> = (
   arg: Arg | SkipToken,
   options?: { readonly skip: boolean },
-) => QueryResult<Data>;
+) => Omit<QueryResult<Data>, 'refetch'> & { readonly refetch: () => { unwrap(): Promise<Data> } };
 
 /**
  * Narrows a hook to a `QueryResult`, so that a refresh renders only if its data changes. Use it for the
- * queries of screens that stay mounted behind a form, because each save refreshes them.
+ * queries that stay mounted during a save, because each save refreshes them.
  */
 export function narrowQueryHook<Data, Arg>(
   useQuery: TypedUseQuery<Data, Arg, ReturnType<typeof fakeBaseQuery>>,

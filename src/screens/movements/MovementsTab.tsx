@@ -45,12 +45,7 @@ export function MovementsTab({ horse, header }: Props): ReactElement {
             />
           }
           renderItem={({ item, index }) => (
-            <TimelineRow
-              item={item}
-              isFirst={index === 0}
-              isLast={index === items.length - 1}
-              onPress={() => navigation.navigate('MovementEdit', { movementId: item.id })}
-            />
+            <TimelineRow item={item} isFirst={index === 0} isLast={index === items.length - 1} />
           )}
         />
       )}

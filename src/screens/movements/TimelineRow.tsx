@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -20,15 +21,19 @@ type Props = {
   readonly item: TimelineItem;
   readonly isFirst: boolean;
   readonly isLast: boolean;
-  readonly onPress: () => void;
 };
 
 /** Consecutive rows form one card without dividers, and a line joins the two ends of each stay. */
-export function TimelineRow({ item, isFirst, isLast, onPress }: Props): ReactElement {
+export const TimelineRow = memo(function TimelineRow({ item, isFirst, isLast }: Props): ReactElement {
+  const navigation = useNavigation();
   const styles = useStyles();
   return (
     <Card style={[isFirst ? styles.first : styles.joinedAbove, isLast ? styles.last : styles.joinedBelow]}>
-      <Touchable accessibilityHint="Opens this movement for editing" onPress={onPress} style={styles.row}>
+      <Touchable
+        accessibilityHint="Opens this movement for editing"
+        onPress={() => navigation.navigate('MovementEdit', { movementId: item.id })}
+        style={styles.row}
+      >
         <View style={styles.iconColumn}>
           {item.isStayComplete && <View style={[styles.connector, styles[`${item.type}Connector`]]} />}
           <IconTile {...MOVEMENT_ICONS[item.type]} size={ICON_SIZE} />
@@ -60,7 +65,7 @@ export function TimelineRow({ item, isFirst, isLast, onPress }: Props): ReactEle
       </Touchable>
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   first: { paddingTop: spacing.iconGap },
