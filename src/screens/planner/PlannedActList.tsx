@@ -11,6 +11,9 @@ import type { Occurrence, PlannerSection } from '@/selectors/plannerSections';
 
 import { PlannedActRow } from './PlannedActRow';
 
+// The default of 21 screens mounts about 100 rows of a busy day, and each update renders them all.
+const WINDOW_SIZE = 5;
+
 type Props = Pick<
   SectionListProps<Occurrence, PlannerSection>,
   'sections' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
@@ -33,6 +36,7 @@ export function PlannedActList({
     <SectionList
       {...scrollProps}
       {...listProps}
+      windowSize={WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionHeader title={section.title} tone={section.kind === 'overdue' ? 'danger' : 'neutral'} />

@@ -1,5 +1,5 @@
 import type { PlannedActDetails, PlannedActHorse, PlannedActWithHorses } from '@/models/planner/plannedAct';
-import { getSuccessorId } from '@/models/planner/recurrence';
+import { getNextDueAt, getSuccessorId } from '@/models/planner/recurrence';
 import type { CareKind } from '@/models/records';
 import type { SqlValue } from '@/services/sqlite';
 import { groupBy } from '@/utils/collections';
@@ -132,7 +132,7 @@ export async function listCalendarActs(
   const finishedClauses = "WHERE status != 'planned' AND dueAt BETWEEN ? AND ?";
   const openActs = await selectPlannedActs(reader, openClauses, [end, endOfToday]);
   return {
-    openActs: await markActsWithSuccessor(reader, openActs),
+    openActs: await markActsWithSuccessor(reader, openActs, end),
     finishedActs: await selectPlannedActs(reader, finishedClauses, [start, end]),
   };
 }
@@ -140,8 +140,14 @@ export async function listCalendarActs(
 async function markActsWithSuccessor(
   reader: SqlReader,
   acts: readonly PlannedActWithHorses[],
+  end: Timestamp,
 ): Promise<PlannedActWithHorses[]> {
-  const successorIds = acts.filter((act) => act.repeatUnit).map(({ id }) => [id, getSuccessorId(id)]);
+  // Each successor id costs a hash, so only the acts that repeat by `end` are checked.
+  const repeatingActs = acts.filter((act) => {
+    const nextDueAt = getNextDueAt(act.dueAt, act);
+    return nextDueAt !== null && nextDueAt <= end;
+  });
+  const successorIds = repeatingActs.map(({ id }) => [id, getSuccessorId(id)]);
   const rows = await reader.getAll<{ id: string }>(
     `SELECT link.key AS id FROM json_each(?) AS link
      CROSS JOIN planned_acts AS successor ON successor.id = link.value AND successor.deleted = 0`,
