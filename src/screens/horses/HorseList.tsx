@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 
+import { Deferred } from '@/components/Deferred';
 import { SearchBar } from '@/components/SearchBar';
 import { Column } from '@/components/layout/Column';
 import { useScrollProps } from '@/components/layout/useScrollProps';
@@ -66,15 +67,18 @@ export function HorseList({ horses, places }: Props): ReactElement {
           />
         }
         renderItem={({ item: horse, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === listedHorses.length - 1}>
-            <HorseListItem
-              horse={horse}
-              placeName={places.find(({ id }) => id === horse.currentPlaceId)?.name}
-              nextAct={horse.nextAct ?? undefined}
-              now={now}
-              needsReview={flaggedHorseIds.has(horse.id)}
-            />
-          </GroupedRow>
+          // A search scrolls to the top, so the rows after the first screen need not delay its result.
+          <Deferred isDeferred={index >= RENDER_WINDOW_PROPS.initialNumToRender}>
+            <GroupedRow isFirst={index === 0} isLast={index === listedHorses.length - 1}>
+              <HorseListItem
+                horse={horse}
+                placeName={places.find(({ id }) => id === horse.currentPlaceId)?.name}
+                nextAct={horse.nextAct ?? undefined}
+                now={now}
+                needsReview={flaggedHorseIds.has(horse.id)}
+              />
+            </GroupedRow>
+          </Deferred>
         )}
       />
     </>

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/Deferred';
 import { ScrollPropsContext, type Scrollable, type ScrollProps } from '@/components/layout/useScrollProps';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
@@ -49,7 +50,9 @@ export function TabPanel({
       collapsable={false}
       style={[StyleSheet.absoluteFill, isSelected ? styles.selected : styles.hidden]}
     >
-      <ScrollPropsContext value={scrollProps}>{children}</ScrollPropsContext>
+      <Deferred isDeferred={!isSelected}>
+        <ScrollPropsContext value={scrollProps}>{children}</ScrollPropsContext>
+      </Deferred>
     </View>
   );
 }
