@@ -69,3 +69,13 @@ it('queues a dialog that is requested while another is open', async () => {
 
   expect(onResult).toHaveBeenCalledWith([false, true]);
 });
+
+it('cancels a request for the dialog that is already open', async () => {
+  const onResult = await openDialog(({ confirmAction }) =>
+    Promise.all([confirmAction(DELETE_OPTIONS), confirmAction(DELETE_OPTIONS)]),
+  );
+
+  await pressControl('Delete');
+
+  expect(onResult).toHaveBeenCalledWith([true, false]);
+});

@@ -33,9 +33,17 @@ export function DialogProvider({ children }: { readonly children: ReactNode }): 
   const [queue, setQueue] = useState<readonly DialogProps[]>([]);
 
   const api = useMemo((): DialogApi => {
+    const queuedKeys = new Set<string>();
+
     function chooseAction<Value>({ actions, ...text }: ChoiceOptions<Value>): Promise<Value | null> {
+      const key = JSON.stringify(text);
+      // A double tap can request a dialog again before it covers the control.
+      if (queuedKeys.has(key)) return Promise.resolve(null);
+      queuedKeys.add(key);
+
       return new Promise((resolve) => {
         const closeDialog = (value: Value | null): void => {
+          queuedKeys.delete(key);
           setQueue((dialogs) => dialogs.filter((queuedDialog) => queuedDialog !== dialog));
           resolve(value);
         };
