@@ -11,7 +11,7 @@ const HORSES = [
   buildHorse({ name: 'Eden', idNumber: '25000117482930K' }),
   buildHorse({ name: 'Éclair', microchip: '250259806114372' }),
   buildHorse({ name: 'L’Étoile' }),
-  buildHorse({ name: 'Cœur' }),
+  buildHorse({ name: 'Cœur-Vaillant' }),
 ];
 
 describe('searchHorses', () => {
@@ -19,14 +19,15 @@ describe('searchHorses', () => {
     ['ecl', ['Éclair']],
     ['ÉCL', ['Éclair']],
     ['ecl ', ['Éclair']],
-    ['coeur', ['Cœur']],
+    ['coeur', ['Cœur-Vaillant']],
+    ['coeur vaillant', ['Cœur-Vaillant']],
     ["l'etoile", ['L’Étoile']],
     ['806 114', ['Éclair']],
     ['٨٠٦', ['Éclair']],
     ['930k', ['Eden']],
     ['%', ['Fleur 100%']],
-    ['-', []],
-    [' ', ['Cœur', 'Éclair', 'Eden', 'Fleur 100%', 'L’Étoile']],
+    ['-', ['Cœur-Vaillant']],
+    [' ', ['Cœur-Vaillant', 'Éclair', 'Eden', 'Fleur 100%', 'L’Étoile']],
   ])('matches %j to %j', async (query, expectedNames) => {
     const database = await createTestDatabase({ horse: HORSES });
 

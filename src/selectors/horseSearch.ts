@@ -6,11 +6,13 @@ export function searchHorses<T extends HorseSummary>(horses: readonly T[], query
   const nameQuery = foldText(sanitizeText(query));
   if (!nameQuery) return horses;
   const identifierQuery = stripSeparators(normalizeDigits(nameQuery)) || nameQuery;
+  const matchesName = (name: string): boolean =>
+    name.includes(nameQuery) || name.replaceAll('-', ' ').includes(nameQuery);
   const matchesIdentifier = (identifier: string | null): boolean =>
     identifier !== null && stripSeparators(identifier).toLowerCase().includes(identifierQuery);
   return horses.filter(
     (horse) =>
-      horse.foldedName.includes(nameQuery) ||
+      matchesName(horse.foldedName) ||
       matchesIdentifier(horse.idNumber) ||
       matchesIdentifier(horse.microchip),
   );
