@@ -144,7 +144,7 @@ describe('reopenPlannedAct', () => {
     await insertRecords(database, buildDeathRecords(APOLLO));
     await insertRecords(database, buildDeathRecords(BIJOU));
 
-    await expect(reopenAct(database)).rejects.toThrow('An act can’t be planned for a deceased horse.');
+    await expect(reopenAct(database)).rejects.toThrow('deceased or deleted horse');
 
     expect(await readAct(database)).toMatchObject({ status: 'done' });
   });

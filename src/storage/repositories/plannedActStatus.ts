@@ -1,12 +1,11 @@
 import { buildRemainder, buildSuccessor, type PlannedActDraft } from '@/models/planner/recurrence';
 import type { PlannedAct } from '@/models/records';
-import { ValidationError } from '@/models/validation';
 
 import type { Transaction } from '../database';
 import { RECORD_TABLES } from '../recordTables';
 import { findRecords, saveGeneratedRecords, saveRecords } from '../records';
 import { recordReminderIfElapsed, type ElapsedReminderOptions } from './elapsedReminders';
-import { getPlannedAct } from './plannedActs';
+import { assertActHasLivingHorse, getPlannedAct } from './plannedActs';
 
 export interface CompletionInput {
   readonly plannedActId: string;
@@ -65,9 +64,7 @@ export async function reopenPlannedAct(transaction: Transaction, plannedActId: s
   const act = await getPlannedAct(transaction, plannedActId);
   if (!act || act.status === 'planned') return;
   await saveRecords(transaction, 'plannedAct', [{ ...act, status: 'planned', doneCareActId: null }]);
-  if (!(await getPlannedAct(transaction, plannedActId))) {
-    throw new ValidationError('horseIds', 'An act can’t be planned for a deceased horse.');
-  }
+  await assertActHasLivingHorse(transaction, plannedActId);
   await deleteGeneratedSuccessor(transaction, act);
 }
 

@@ -192,6 +192,14 @@ describe('savePlannedAct', () => {
     });
   });
 
+  it('rejects an act whose only horse is deceased', async () => {
+    const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
+
+    const result = database.write((transaction) => savePlannedAct(transaction, apolloAct));
+
+    await expect(result).rejects.toThrow('deceased or deleted horse');
+  });
+
   it('keeps a deceased horse, which returns when its death is deleted', async () => {
     const database = await createTestDatabase({ ...RECORDS, ...APOLLO_DEATH });
 

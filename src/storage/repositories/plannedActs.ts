@@ -1,6 +1,7 @@
 import type { PlannedActDetails, PlannedActHorse, PlannedActWithHorses } from '@/models/planner/plannedAct';
 import { getNextDueAt, getSuccessorId } from '@/models/planner/recurrence';
 import type { CareKind } from '@/models/records';
+import { ValidationError } from '@/models/validation';
 import type { SqlValue } from '@/services/sqlite';
 import { groupBy } from '@/utils/collections';
 import type { Timestamp } from '@/utils/dates';
@@ -162,6 +163,13 @@ export async function hasPlannedActs(reader: SqlReader): Promise<boolean> {
   return (await reader.getFirst('SELECT 1 FROM visible_planned_acts LIMIT 1')) !== null;
 }
 
+/** Throws if the act that was just saved would be hidden from every plan. */
+export async function assertActHasLivingHorse(reader: SqlReader, plannedActId: string): Promise<void> {
+  if (!(await getPlannedAct(reader, plannedActId))) {
+    throw new ValidationError('horseIds', 'An act can’t be planned for a deceased or deleted horse.');
+  }
+}
+
 interface PlannedActInput extends PlannedActDetails {
   /** Absent for a new act. */
   readonly id?: string;
@@ -184,6 +192,7 @@ export async function savePlannedAct(
     deleted: false,
   };
   await saveRecords(transaction, 'plannedAct', [act]);
+  await assertActHasLivingHorse(transaction, id);
   await recordReminderIfElapsed(transaction, act, { needsDelivery: true });
   return id;
 }
