@@ -68,6 +68,6 @@ function notifyChangesRejected(transaction: Transaction, rejectedCount: number):
   return addNotification(transaction, {
     type: 'sync',
     title: `${formatCount(rejectedCount, 'change')} couldn’t be synced`,
-    body: 'Nothing is lost. Open Settings to review and fix.',
+    body: 'Nothing is lost. Open Settings to review and fix',
   });
 }

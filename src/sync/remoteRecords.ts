@@ -57,7 +57,7 @@ function notifyEditReplaced(transaction: Transaction, remote: EntityRecord): Pro
   return addNotification(transaction, {
     type: 'sync',
     title: 'Edit replaced',
-    body: `Your change to ${describeRecord(remote)} was replaced by a later one from another device.`,
+    body: `Your change to ${describeRecord(remote)} was replaced by a later one from another device`,
     targetType: remote.entity,
     targetId: remote.record.id,
   });

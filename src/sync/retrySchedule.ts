@@ -44,6 +44,6 @@ async function notifySyncProblem(transaction: Transaction): Promise<void> {
   await addNotification(transaction, {
     type: 'sync',
     title: 'Sync problem',
-    body: `${subject} safe on this phone. We’ll keep trying.`,
+    body: `${subject} safe on this phone. We’ll keep trying`,
   });
 }

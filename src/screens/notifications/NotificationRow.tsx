@@ -7,6 +7,7 @@ import type { NotificationWithAct } from '@/models/notification';
 import { formatReminderTitle } from '@/selectors/plannedActText';
 import { createThemedStyles } from '@/theme';
 import { formatTimeAgo } from '@/utils/dateFormat';
+import { joinDetails } from '@/utils/text';
 
 import { NOTIFICATION_ICONS } from './notificationIcons';
 import { getActIcon } from '../planner/actAppearance';
@@ -20,7 +21,7 @@ export function NotificationRow({ notification, now, onPress }: Props): ReactEle
   const { act, read: isRead } = notification;
   // A reminder's stored title may say "tomorrow", which is wrong a day later.
   const title = act ? formatReminderTitle(act, now) : notification.title;
-  const subtitle = `${notification.body} · ${formatTimeAgo(notification.createdAt, now)}`;
+  const subtitle = joinDetails([notification.body, formatTimeAgo(notification.createdAt, now)]);
   return (
     <ListRow
       aria-label={`${title}, ${subtitle}${isRead ? '' : ', unread'}`}
