@@ -7,9 +7,10 @@ import { getOnlyRow } from '../../db/rows.js';
 import { syncState } from '../../db/tables/records.js';
 
 // A restored dump has another cluster, database or table id, and a point-in-time recovery has another timeline.
+// A WAL file's name starts with the current timeline; `pg_control_checkpoint` has the old one until a checkpoint.
 const DATABASE_FINGERPRINT = sql`concat_ws('/',
   (select system_identifier from pg_control_system()),
-  (select timeline_id from pg_control_checkpoint()),
+  left(pg_walfile_name(pg_current_wal_lsn()), 8),
   (select oid from pg_database where datname = current_database()),
   ${syncState}.tableoid)`;
 
