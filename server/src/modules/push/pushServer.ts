@@ -11,9 +11,12 @@ import { startHeartbeat } from './heartbeat.js';
 import { type SocketCredentials, socketCredentialsSchema } from './schemas.js';
 
 export const CREDENTIALS_TIMEOUT_MS = 10_000;
+export const CLOSE_TIMEOUT_MS = 1000;
 export const CLOSE_CODES = { policyViolation: 1008, serviceRestart: 1012 } as const;
 
 const MAX_MESSAGE_BYTES = 1024;
+// With the default `closeTimeout`, one phone that has lost its network delays a shutdown by 30 seconds.
+const SOCKET_OPTIONS = { path: '/push', maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
 const RECORDS_CHANGED_MESSAGE = JSON.stringify({ type: 'records_changed' });
 
 interface Subscription {
@@ -36,11 +39,7 @@ export async function startPushServer(
   database: Database,
   logger: Logger,
 ): Promise<() => void> {
-  const socketServer = new WebSocketServer({
-    server: httpServer,
-    path: '/push',
-    maxPayload: MAX_MESSAGE_BYTES,
-  });
+  const socketServer = new WebSocketServer({ server: httpServer, ...SOCKET_OPTIONS });
   const subscriptions = new Map<WebSocket, Subscription>();
 
   async function subscribeSocket(socket: WebSocket, message: Buffer): Promise<void> {
