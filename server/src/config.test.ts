@@ -29,6 +29,7 @@ it.each(Object.keys(REQUIRED_SETTINGS))('reports an empty %s as missing', (name)
 
 it.each([
   ['DATABASE_URL', 'localhost'],
+  ['DATABASE_URL', 'postgres://equistre:pass#word@database.example/equistre'],
   ['PORT', '70000'],
   ['SMS_GATEWAY_URL', 'ftp://sms.example'],
   ['SMS_GATEWAY_URL', 'https://user:password@sms.example'],
@@ -36,4 +37,12 @@ it.each([
   ['CODE_LIMIT_PER_PHONE', '0'],
 ])('names %s when it is %s', (name, value) => {
   expect(() => loadConfig(serverConfigSchema, { ...REQUIRED_SETTINGS, [name]: value })).toThrow(name);
+});
+
+it('accepts a DATABASE_URL that has a socket directory and no host', () => {
+  const DATABASE_URL = 'postgres://equistre@/equistre?host=/run/postgresql';
+
+  const config = loadConfig(serverConfigSchema, { ...REQUIRED_SETTINGS, DATABASE_URL });
+
+  expect(config).toMatchObject({ DATABASE_URL });
 });

@@ -4,8 +4,16 @@ import { formatIssues } from './validation.js';
 
 const requiredSetting = z.string({ error: 'Setting is required' });
 
+function isDatabaseUrl(url: string): boolean {
+  // Unlike `URL`, pg accepts a user without a host, for a Unix socket.
+  return /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
+
 export const databaseConfigSchema = z.object({
-  DATABASE_URL: requiredSetting.regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  DATABASE_URL: requiredSetting.refine(
+    isDatabaseUrl,
+    'Expected a postgres:// URL with a percent-encoded password',
+  ),
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({
