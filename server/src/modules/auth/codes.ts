@@ -39,6 +39,14 @@ export async function sendCode(
   await deleteExpiredAttempts(database);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const text = `${code} is your code to ${ACTION_BY_PURPOSE[purpose]}. It expires in ${CODE_LIFETIME_MINUTES} minutes.`;
+  try {
+    await smsGateway.sendMessage({ to: phone, text });
+  } catch (cause) {
+    throw new ApiError('sms_unavailable', 'The SMS gateway did not accept the message', { cause });
+  }
+
+  // Stored after sending, so that a failed request leaves the previous code valid.
   const values = {
     codeHash: hashText(code),
     expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
@@ -47,13 +55,6 @@ export async function sendCode(
     .insert(verificationCodes)
     .values({ phone, purpose, ...values })
     .onConflictDoUpdate({ target: [verificationCodes.phone, verificationCodes.purpose], set: values });
-
-  const text = `${code} is your code to ${ACTION_BY_PURPOSE[purpose]}. It expires in ${CODE_LIFETIME_MINUTES} minutes.`;
-  try {
-    await smsGateway.sendMessage({ to: phone, text });
-  } catch (cause) {
-    throw new ApiError('sms_unavailable', 'The SMS gateway did not accept the message', { cause });
-  }
 }
 
 /** Deletes the stored code if `code` matches it, and throws otherwise. */

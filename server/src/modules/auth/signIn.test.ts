@@ -33,11 +33,14 @@ describe('POST /auth/code', () => {
     },
   );
 
-  it.each([' +32 470/99.88.77 ', '+32 (0)470 99 88 77'])('reads "%s" as its E.164 form', async (phone) => {
-    await server.api.post('/auth/code').send({ phone }).expect(204);
+  it.each([' +32 470/99.88.77 ', '+32 (0)470 99 88 77', '0032470998877', '\u202A+32\u202F470 998877\u202C'])(
+    'reads "%s" as its E.164 form',
+    async (phone) => {
+      await server.api.post('/auth/code').send({ phone }).expect(204);
 
-    expect(server.smsGateway.listMessages().at(-1)?.to).toBe('+32470998877');
-  });
+      expect(server.smsGateway.listMessages().at(-1)?.to).toBe('+32470998877');
+    },
+  );
 
   it.each([
     ['a number without a country code', '0470123456'],
@@ -62,6 +65,15 @@ describe('POST /auth/code', () => {
     const response = await server.api.post('/auth/code').send({ phone: generatePhone() });
 
     expect(describeError(response)).toBe('502 sms_unavailable');
+  });
+
+  it('keeps the previous code when the SMS gateway fails', async () => {
+    const { phone, code } = await createPendingSignIn();
+    vi.spyOn(server.smsGateway, 'sendMessage').mockRejectedValue(new Error('Gateway timeout'));
+
+    await server.api.post('/auth/code').send({ phone });
+
+    expect((await verifyCode(phone, code)).status).toBe(200);
   });
 
   it('deletes the expired codes of other numbers', async () => {
