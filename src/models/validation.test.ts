@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createRequiredTextSchema, noteSchema, optionalTextSchema } from './validation';
+import { createRequiredTextSchema, horseIdsSchema, noteSchema, optionalTextSchema } from './validation';
 
 describe('text schemas', () => {
   it.each([
@@ -28,5 +28,13 @@ describe('text schemas', () => {
 
   it('keeps the line breaks of a note', () => {
     expect(noteSchema.parse('First\r\nSecond ')).toBe('First\nSecond');
+  });
+});
+
+describe('horseIdsSchema', () => {
+  it('rejects more horses than the server stores in one record', () => {
+    const result = horseIdsSchema.safeParse(Array.from({ length: 5001 }, (_, index) => `horse-${index}`));
+
+    expect(result.error?.issues).toMatchObject([{ message: 'Choose at most 5000 horses.' }]);
   });
 });

@@ -6,6 +6,7 @@ import { collapseWhitespace, sanitizeText } from '@/utils/text';
 // The server enforces the same limits.
 const MAX_TEXT_LENGTH = 200;
 const MAX_NOTE_LENGTH = 2000;
+const MAX_HORSE_COUNT = 5000;
 
 /** A rule violation that a form shows under `field`. `message` is shown to the keeper. */
 export class ValidationError extends Error {
@@ -44,7 +45,10 @@ export const noteSchema = z
   .max(MAX_NOTE_LENGTH, formatTooLongMessage(MAX_NOTE_LENGTH))
   .transform((text) => text || null);
 
-export const horseIdsSchema = z.array(z.string()).min(1, 'Choose at least one horse.');
+export const horseIdsSchema = z
+  .array(z.string())
+  .min(1, 'Choose at least one horse.')
+  .max(MAX_HORSE_COUNT, `Choose at most ${MAX_HORSE_COUNT} horses.`);
 
 /** A `DateString` that is today or earlier in the device's time zone. */
 export const pastDateSchema = z

@@ -16,7 +16,6 @@ import { CARE_KIND_TITLES, DEFAULT_DUE_HOUR, MAX_TITLE_LENGTH, type PlannedActDe
 import { reminderOffsetSchema, toReminderOffsetValues } from './reminderOffset';
 import { parseWholeNumber } from '../wholeNumber';
 
-const MAX_HORSE_COUNT = 5000;
 const MAX_REPEAT_EVERY = 99;
 
 const repeatSchema = z
@@ -28,7 +27,7 @@ const repeatSchema = z
 
 export const plannedActFormSchema = z
   .object({
-    horseIds: horseIdsSchema.max(MAX_HORSE_COUNT, `Choose at most ${MAX_HORSE_COUNT} horses.`),
+    horseIds: horseIdsSchema,
     category: z.enum(PLANNED_ACT_CATEGORIES),
     careKind: z.enum(CARE_KINDS),
     title: createRequiredTextSchema('Enter a title.', MAX_TITLE_LENGTH),
