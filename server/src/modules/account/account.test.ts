@@ -126,6 +126,21 @@ it('stores nothing from an upload that was in progress', async () => {
   expect(await listMediaPaths(server, user.id)).toEqual([]);
 });
 
+it.each([
+  ['PUT', '/devices', () => ({ pushToken: randomUUID(), platform: 'ios' })],
+  ['POST', '/referral/redeem', async () => (await activateReferral(await signInUser(server))).body],
+])('answers 401 to a %s %s that was in progress', async (method, path, buildBody) => {
+  const user = await signInUser(server);
+  const body = Buffer.from(JSON.stringify(await buildBody()));
+  const request = { method, path, contentType: 'application/json', body };
+  const { completeRequest } = await sendPartialRequest(user, request);
+  await deleteAccount(user);
+
+  const response = await completeRequest();
+
+  expect(response.status).toBe(401);
+});
+
 it('lets the number sign up as a new, empty account', async () => {
   const user = await createFilledAccount();
   await deleteAccount(user);

@@ -4,7 +4,7 @@ import { type Database, runTransaction } from '../../db/database.js';
 import { ApiError } from '../../errors.js';
 import { requireSession } from '../../middleware/authentication.js';
 import { parseInput } from '../../validation.js';
-import { blockUserDeletion } from '../account/users.js';
+import { blockUserDeletion } from '../account/deletionLock.js';
 import type { MediaStore } from './mediaStore.js';
 import { MAX_IMAGE_BYTES, mediaParamsSchema } from './schemas.js';
 

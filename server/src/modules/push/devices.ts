@@ -1,19 +1,27 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { Database } from '../../db/database.js';
+import { type Database, isConstraintViolation } from '../../db/database.js';
 import { devices, sessions } from '../../db/tables/accounts.js';
+import { createUnauthorizedError } from '../auth/sessions.js';
 import type { DeviceRequest } from './schemas.js';
 
+const SESSION_CONSTRAINT = 'devices_session_id_sessions_id_fk';
+
+/** Throws `unauthorized` if the session was revoked after the request was authenticated. */
 export async function registerDevice(
   database: Database,
   sessionId: string,
   device: DeviceRequest,
 ): Promise<void> {
   const values = { ...device, updatedAt: new Date().toISOString() };
-  await database
-    .insert(devices)
-    .values({ sessionId, ...values })
-    .onConflictDoUpdate({ target: devices.sessionId, set: values });
+  try {
+    await database
+      .insert(devices)
+      .values({ sessionId, ...values })
+      .onConflictDoUpdate({ target: devices.sessionId, set: values });
+  } catch (error) {
+    throw isConstraintViolation(error, SESSION_CONSTRAINT) ? createUnauthorizedError() : error;
+  }
 }
 
 /** Returns undefined unless the session exists and has registered `pushToken`. */

@@ -6,6 +6,7 @@ import { getOnlyRow } from '../../db/rows.js';
 import { referralRedemptions, users } from '../../db/tables/accounts.js';
 import { REFERRAL_PHONE_CONSTRAINT, referrals } from '../../db/tables/records.js';
 import { ApiError } from '../../errors.js';
+import { blockUserDeletion } from '../account/deletionLock.js';
 import { sendPushEvent } from '../push/events.js';
 import { RECORD_SCHEMAS, type SyncRecord } from '../sync/recordSchemas.js';
 import { reserveVersions } from '../sync/versions.js';
@@ -68,6 +69,7 @@ export async function activateReferral(database: Database, userId: string, phone
 
 export function redeemReferralCode(database: Database, userId: string, code: string): Promise<void> {
   return runTransaction(database, async (transaction) => {
+    await blockUserDeletion(transaction, userId);
     const [referrer] = await transaction
       .select({ userId: referrals.userId })
       .from(referrals)
