@@ -3,17 +3,17 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestDatabase } from '@/test/testDatabase';
 
-import { createBulkReadFn, createReadFn } from './databaseApi';
+import { createReadFn, lowerPriority } from './databaseApi';
 
-describe('createBulkReadFn', () => {
-  it('reads after a query that starts in the same tick', async () => {
+describe('lowerPriority', () => {
+  it('runs a query after one that starts in the same tick', async () => {
     const api = { extra: { database: await createTestDatabase() } } as BaseQueryApi;
     const readOrder: string[] = [];
-    const runBulkQuery = createBulkReadFn(async () => readOrder.push('bulk'));
-    const runPlainQuery = createReadFn(async () => readOrder.push('plain'));
+    const runLowPriorityQuery = lowerPriority(createReadFn(async () => readOrder.push('low')));
+    const runNormalQuery = createReadFn(async () => readOrder.push('normal'));
 
-    await Promise.all([runBulkQuery(undefined, api), runPlainQuery(undefined, api)]);
+    await Promise.all([runLowPriorityQuery(undefined, api), runNormalQuery(undefined, api)]);
 
-    expect(readOrder).toEqual(['plain', 'bulk']);
+    expect(readOrder).toEqual(['normal', 'low']);
   });
 });

@@ -39,19 +39,6 @@ export function createReadFn<Result, Arg = void>(
   return createAccountQueryFn(({ database }, arg: Arg) => database.read((reader) => read(reader, arg)));
 }
 
-/**
- * For a query whose duration grows with the account. A commit refreshes the queries of hidden screens too,
- * and the database runs one at a time, so `read` is queued behind those that start together with it.
- */
-export function createBulkReadFn<Result, Arg = void>(
-  read: (reader: SqlReader, arg: Arg) => Promise<Result>,
-): QueryFn<NoInfer<Arg>, Result> {
-  return createAccountQueryFn(async ({ database }, arg: Arg) => {
-    await database.read(() => Promise.resolve());
-    return database.read((reader) => read(reader, arg));
-  });
-}
-
 /** Runs `write` in one transaction. RTK Query rejects `undefined` data, so no result becomes null. */
 export function createWriteFn<Result, Arg = void>(
   write: (transaction: Transaction, arg: Arg) => Promise<Result>,
@@ -60,4 +47,15 @@ export function createWriteFn<Result, Arg = void>(
     async ({ database }, arg: Arg) =>
       ((await database.write((transaction) => write(transaction, arg))) ?? null) as Result,
   );
+}
+
+/**
+ * For a query over the whole account. A commit refreshes hidden screens too, and the database runs one
+ * operation at a time, so `queryFn` is queued behind the queries that start together with it.
+ */
+export function lowerPriority<Result, Arg>(queryFn: QueryFn<Arg, Result>): QueryFn<Arg, Result> {
+  return async (arg, api) => {
+    await (api.extra as Account).database.read(() => Promise.resolve());
+    return queryFn(arg, api);
+  };
 }

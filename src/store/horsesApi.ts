@@ -8,17 +8,17 @@ import {
   saveHorse,
 } from '@/storage/repositories/horses';
 
-import { createBulkReadFn, createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createReadFn, createWriteFn, databaseApi, lowerPriority, REGISTER_TAGS } from './databaseApi';
 import { narrowQueryHook } from './queryResult';
 
 const horsesApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listHorses: build.query({
-      queryFn: createBulkReadFn(listHorses),
+      queryFn: lowerPriority(createReadFn(listHorses)),
       providesTags: [...REGISTER_TAGS, 'plannedAct'],
     }),
     listFlaggedHorseIds: build.query({
-      queryFn: createWriteFn(listFlaggedHorseIds),
+      queryFn: lowerPriority(createWriteFn(listFlaggedHorseIds)),
       providesTags: REGISTER_TAGS,
     }),
     getHorse: build.query({ queryFn: createReadFn(getHorse), providesTags: REGISTER_TAGS }),

@@ -12,14 +12,17 @@ import {
   recordMovements,
 } from '@/storage/repositories/movements';
 
-import { createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createReadFn, createWriteFn, databaseApi, lowerPriority, REGISTER_TAGS } from './databaseApi';
 import { narrowQueryHook } from './queryResult';
 
 const providesTags = REGISTER_TAGS;
 
 const movementsApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    listConflictedHorseIds: build.query({ queryFn: createWriteFn(listConflictedHorseIds), providesTags }),
+    listConflictedHorseIds: build.query({
+      queryFn: lowerPriority(createWriteFn(listConflictedHorseIds)),
+      providesTags,
+    }),
     listHorseMovements: build.query({ queryFn: createReadFn(listHorseMovements), providesTags }),
     listHorsesWithLatestMovement: build.query({
       queryFn: createReadFn(listHorsesWithLatestMovement),

@@ -16,7 +16,7 @@ import {
   savePlannedAct,
 } from '@/storage/repositories/plannedActs';
 
-import { createBulkReadFn, createReadFn, createWriteFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createReadFn, createWriteFn, databaseApi, lowerPriority, REGISTER_TAGS } from './databaseApi';
 import { narrowQueryHook } from './queryResult';
 
 const providesTags = ['plannedAct', ...REGISTER_TAGS] as const;
@@ -29,7 +29,7 @@ const plannedActsApi = databaseApi.injectEndpoints({
     listOpenHealthActs: build.query({ queryFn: createReadFn(listOpenHealthActs), providesTags }),
     listFinishedPlannedActs: build.query({ queryFn: createReadFn(listFinishedPlannedActs), providesTags }),
     listHorseActs: build.query({ queryFn: createReadFn(listHorseActs), providesTags }),
-    listCalendarActs: build.query({ queryFn: createBulkReadFn(listCalendarActs), providesTags }),
+    listCalendarActs: build.query({ queryFn: lowerPriority(createReadFn(listCalendarActs)), providesTags }),
     hasPlannedActs: build.query({ queryFn: createReadFn(hasPlannedActs), providesTags }),
     savePlannedAct: build.mutation({ queryFn: createWriteFn(savePlannedAct) }),
     deletePlannedAct: build.mutation({ queryFn: createWriteFn(deletePlannedAct) }),

@@ -8,7 +8,7 @@ import {
 } from '@/storage/repositories/registerMovements';
 import { listPresentHorses } from '@/storage/repositories/registerPresence';
 
-import { createBulkReadFn, createReadFn, databaseApi, REGISTER_TAGS } from './databaseApi';
+import { createReadFn, databaseApi, lowerPriority, REGISTER_TAGS } from './databaseApi';
 
 interface PageRequest {
   readonly queryArg: RegisterQuery;
@@ -23,16 +23,16 @@ export const { useGetRegisterPagesInfiniteQuery, useCountMovementsByPlaceQuery, 
   databaseApi.injectEndpoints({
     endpoints: (build) => ({
       getRegisterPages: build.infiniteQuery<RegisterPage, RegisterQuery, RegisterCursor | null>({
-        queryFn: createReadFn(readPage),
+        queryFn: lowerPriority(createReadFn(readPage)),
         infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
         providesTags: REGISTER_TAGS,
       }),
       countMovementsByPlace: build.query({
-        queryFn: createBulkReadFn(countMovementsByPlace),
+        queryFn: lowerPriority(createReadFn(countMovementsByPlace)),
         providesTags: REGISTER_TAGS,
       }),
       listPresentHorses: build.query({
-        queryFn: createBulkReadFn(listPresentHorses),
+        queryFn: lowerPriority(createReadFn(listPresentHorses)),
         providesTags: REGISTER_TAGS,
       }),
     }),
