@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, type Tone, TONES, useTheme } from '@/theme';
 
@@ -22,12 +22,15 @@ export function Banner({
   body,
   actions = [],
 }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, typography } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   return (
     <View style={[styles.banner, { backgroundColor: colors[TONES[tone].tint] }]}>
       <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.message}>
-        <Icon name={icon} tone={tone} />
+        <View style={[styles.icon, { minHeight: typography.bodyStrong.lineHeight * fontScale }]}>
+          <Icon name={icon} tone={tone} />
+        </View>
         <View style={styles.lines}>
           <Text variant="bodyStrong" tone={tone}>
             {title}
@@ -53,6 +56,7 @@ export function Banner({
 const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   banner: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
   message: { flexDirection: 'row', gap: spacing.md },
+  icon: { alignSelf: 'flex-start', justifyContent: 'center' },
   lines: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minHeight: sizes.control, paddingHorizontal: spacing.sm },

@@ -26,7 +26,9 @@ export function useDeleteMovement(
   async function offerDependentMovement(violation: DeletionViolation): Promise<void> {
     const { title, body } = describeViolation(violation, [horse], places);
     const confirmLabel = `Open that ${getMovementNoun(violation.movement)}`;
-    if (await confirmAction({ title, message: body, confirmLabel })) {
+    if (
+      await confirmAction({ title: 'This can’t be deleted yet', message: `${title} ${body}`, confirmLabel })
+    ) {
       navigation.push('MovementEdit', { movementId: violation.movement.id });
     }
   }

@@ -55,7 +55,7 @@ export function CodeEntryScreen({
       <FormScrollView formik={formik}>
         <Column gap="xs" style={styles.recipient}>
           <Text tone="neutral" align="center">
-            Enter the code we texted to
+            We texted a code to
           </Text>
           <Text variant="title" align="center">
             {formatPhone(phone)}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { WelcomeLandscape } from '@/components/illustrations/WelcomeLandscape';
 import { Column } from '@/components/layout/Column';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 
 const MIN_LANDSCAPE_HEIGHT = 96;
@@ -16,6 +17,7 @@ export function WelcomeHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_LANDSCAPE_HEIGHT_RATIO;
   const [height, setHeight] = useState(0);
+  const separator = useHasLargeText() ? ' ' : '\n';
 
   return (
     <>
@@ -32,7 +34,7 @@ export function WelcomeHeader(): ReactElement {
           Equistre
         </Text>
         <Text variant="bodyLarge" tone="neutral" align="center">
-          Your horses’ register and health log,{'\n'}up to date and in your pocket.
+          Your horses’ register and health log,{separator}up to date and in your pocket.
         </Text>
       </Column>
     </>

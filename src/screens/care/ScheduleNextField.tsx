@@ -8,6 +8,7 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { useFormField } from '@/components/form/useFormField';
 import { Column } from '@/components/layout/Column';
 import { SwitchRow } from '@/components/list/SwitchRow';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import type { CareFormValues } from '@/models/care/careForm';
@@ -28,6 +29,7 @@ export function ScheduleNextField({ acceptedMatches }: Props): ReactElement {
   const { data: prefs } = useGetNotificationPrefsQuery();
   const { status, requestPermission } = useReminderPermission();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
 
   function handleToggle(isScheduled: boolean): void {
     setValue(isScheduled ? suggestNextDueAt(values, now) : null);
@@ -50,7 +52,7 @@ export function ScheduleNextField({ acceptedMatches }: Props): ReactElement {
         <>
           <ChipGroup
             label="Time until the next one"
-            isScrollable
+            isScrollable={!hasLargeText}
             options={listNextDuePresets(values.date, now)}
             value={dueAt}
             onChange={setValue}

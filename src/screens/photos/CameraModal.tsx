@@ -38,6 +38,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
   const [hasFailed, setHasFailed] = useState(false);
 
   const isDenied = permission !== null && permission !== 'granted';
+  const isMessageCompact = Boolean(strip || input.errorMessage);
   const canAdd = remainingCount > 0 && !input.isBusy;
   const pickPhotos = (): void => input.addFromLibrary(remainingCount);
   const libraryAction = { label: 'Choose from library', isDisabled: !canAdd, onPress: pickPhotos };
@@ -50,7 +51,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
     if (isDenied) {
       return (
         <MediaMessage
-          isCompact={Boolean(strip)}
+          isCompact={isMessageCompact}
           icon="camera-off-outline"
           title="Allow camera in Settings"
           message="Equistre needs your permission to take photos. You can still choose them from your library."
@@ -61,7 +62,7 @@ export function CameraModal({ title, hint, input, remainingCount, strip }: Props
     if (hasFailed) {
       return (
         <MediaMessage
-          isCompact={Boolean(strip)}
+          isCompact={isMessageCompact}
           icon="camera-off-outline"
           title="The camera didn’t start"
           message="Another app may be using it. You can still choose photos from your library."

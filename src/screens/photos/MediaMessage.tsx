@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonAction } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Column } from '@/components/layout/Column';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, useTheme } from '@/theme';
 
 const ICON_TILE_SIZE = 72;
 
@@ -14,7 +14,7 @@ type Props = {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;
-  /** Omits the icon and the message. */
+  /** Omits the icon and the message, and fills no button. */
   readonly isCompact?: boolean;
   /** The first action is the main one. */
   readonly actions?: readonly (ButtonAction & { readonly isDisabled?: boolean })[];
@@ -22,11 +22,14 @@ type Props = {
 
 /** Fills the part of a `MediaScreen` where a picture cannot be shown, and says why. */
 export function MediaMessage({ icon, title, message, isCompact = false, actions = [] }: Props): ReactElement {
+  const { sizes } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const sectionStyle = [styles.section, { maxWidth: sizes.paragraphWidth * fontScale }];
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {!isCompact && <IconTile icon={icon} tone="accent" size={ICON_TILE_SIZE} />}
-      <Column gap="sm" style={styles.section}>
+      <Column gap="sm" style={sectionStyle}>
         <Text role="heading" variant="heading" color="onMedia" align="center">
           {title}
         </Text>
@@ -36,16 +39,16 @@ export function MediaMessage({ icon, title, message, isCompact = false, actions 
           </Text>
         )}
       </Column>
-      <Column gap="sm" style={styles.section}>
+      <Column gap="sm" style={sectionStyle}>
         {actions.map((action, index) => (
-          <Button key={action.label} {...action} variant={index === 0 ? 'filled' : 'tonal'} />
+          <Button key={action.label} {...action} variant={index === 0 && !isCompact ? 'filled' : 'tonal'} />
         ))}
       </Column>
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -53,5 +56,5 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     gap: spacing.lg,
     padding: spacing.screen,
   },
-  section: { width: sizes.paragraphWidth },
+  section: { width: '100%' },
 }));

@@ -38,9 +38,8 @@ export function PlaceSectionHeader({ place, total, isSticky }: Props): ReactElem
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   header: {
     flexDirection: 'row',
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+    gap: spacing.md,
+    paddingVertical: spacing.md,
     backgroundColor: colors.background,
   },
   lines: { flex: 1 },

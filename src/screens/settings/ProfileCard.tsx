@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { ListRow } from '@/components/list/ListRow';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useAccount } from '@/hooks/useSession';
 import { formatPhone } from '@/models/phone';
 import { getInitials } from '@/models/profile';
@@ -15,6 +16,7 @@ export function ProfileCard({ profile }: { readonly profile: Profile }): ReactEl
   const styles = useStyles();
   const navigation = useNavigation();
   const { phone } = useAccount();
+  const isNarrow = useIsNarrowWindow();
 
   const avatar = (
     <View aria-hidden style={styles.avatar}>
@@ -30,7 +32,7 @@ export function ProfileCard({ profile }: { readonly profile: Profile }): ReactEl
         title={profile.displayName}
         titleVariant="name"
         subtitle={formatPhone(phone)}
-        leading={avatar}
+        leading={isNarrow ? undefined : avatar}
         onPress={() => navigation.navigate('AccountDetails')}
       >
         {profile.keeperNumber ? (
