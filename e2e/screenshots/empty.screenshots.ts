@@ -1,3 +1,5 @@
+import { buildHorse, buildMovement, buildPlace } from '@/test/builders';
+
 import { getField, openTab, signInWithRecords } from '../support/app';
 import { chooseFromLibrary, PHOTO_PATH, pressButton, selectRadio } from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
@@ -45,4 +47,22 @@ test('an account without records', async ({ page }) => {
   await pressButton(page, 'Discard');
   await pressButton(page, 'Record entry');
   await captureScreen(page, 'movement-form', 'Add a place first');
+});
+
+test('death of the only horse, at the only place', async ({ page }) => {
+  const place = buildPlace({ name: 'Main Barn' });
+  const horse = buildHorse({ name: 'Sultan' });
+  const entry = buildMovement({ horseId: horse.id, placeId: place.id });
+  await signInWithRecords(page, { place: [place], horse: [horse], movement: [entry] });
+  await selectRadio(page, 'Main Barn 1');
+  await pressButton(page, 'Record exit for Sultan');
+  await selectRadio(page, 'Move');
+  await captureScreen(page, 'move-form', 'Add a place to move to');
+
+  await selectRadio(page, 'Exit');
+  await selectRadio(page, 'Death');
+  await pressButton(page, 'Save exit');
+  await pressButton(page, 'Record death');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'horses-filter', 'No living horses');
 });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { buildHorse } from '@/test/builders';
+import { buildHorse, buildPlannedAct } from '@/test/builders';
 
-import { getField, getText, openTab, signInWithRecords } from '../support/app';
+import { getButton, getField, getText, openTab, signInWithRecords } from '../support/app';
 import { openHorse, pressButton, searchFor } from './support/actions';
-import { captureScreen, captureWhenVisible } from './support/capture';
+import { captureScreen, captureScrolledScreen, captureWhenVisible } from './support/capture';
 import { test } from './support/fixtures';
 
 const TABS = ['Horses', 'Places', 'Planner', 'Register', 'Settings'];
@@ -29,7 +29,10 @@ async function submitPlaceForm(page: Page, fault: 'stall' | 'fail') {
 // These tests cause console errors on purpose, so the fixture that fails on them is replaced.
 test.use({ problems: ({ page: _page }, provideFixture) => provideFixture([]) });
 
-test.beforeEach(({ page }) => signInWithRecords(page, { horse: [buildHorse({ name: 'Bijou' })] }));
+test.beforeEach(async ({ page }) => {
+  const horse = buildHorse({ name: 'Bijou' });
+  await signInWithRecords(page, { horse: [horse], plannedAct: [buildPlannedAct({ horseIds: [horse.id] })] });
+});
 
 test('loading', async ({ page }) => {
   await page.addInitScript(interceptStatements, 'stall' as const);
@@ -60,6 +63,17 @@ test('loading detail', async ({ page }) => {
   await page.evaluate(interceptStatements, 'stall' as const);
   await openHorse(page, 'Bijou');
   await captureWhenVisible(page.getByLabel('Loading'), 'loading-detail');
+});
+
+test('failed and loading list under a header', async ({ page }) => {
+  await openTab(page, 'Planner');
+  await getButton(page, 'Next month').waitFor();
+  await page.evaluate(interceptStatements, 'fail' as const);
+  await openTab(page, 'List');
+  await captureScrolledScreen(page, 'error-list', 'Retry');
+  await page.evaluate(interceptStatements, 'stall' as const);
+  await pressButton(page, 'Retry');
+  await captureWhenVisible(page.getByLabel('Loading'), 'loading-list');
 });
 
 test('failed and pending exports', async ({ page }) => {

@@ -85,5 +85,5 @@ test('corrections to an old entry', async ({ page }) => {
   await openHorse(page, 'Hermès');
   await pressButton(page, /^Entered Main Barn/);
   await pressButton(page, 'Delete entry');
-  await captureScreen(page, 'edit-delete-refused-dialog', 'A later movement depends on this one.');
+  await captureScreen(page, 'edit-delete-refused-dialog', 'This can’t be deleted yet');
 });

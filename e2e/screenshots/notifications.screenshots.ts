@@ -1,4 +1,4 @@
-import { openTab } from '../support/app';
+import { getText, openTab } from '../support/app';
 import { openHorse, pressButton } from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
@@ -14,6 +14,9 @@ test('centre and settings', async ({ page }) => {
   await page.reload();
   await pressButton(page, /^Notifications/);
   await captureScreen(page, 'centre', 'Mark all as read');
+  await pressButton(page, 'Mark all as read');
+  await getText(page, 'Mark all as read').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'centre-read', 'Notifications');
   await pressButton(page, 'Notification settings');
   await captureScreen(page, 'settings', 'Notify me about');
   await pressButton(page, /^Default reminder/);

@@ -12,6 +12,9 @@ test('views, detail and form', async ({ page }) => {
   await captureScreen(page, 'month-permission-prompt', 'Overdue');
   await pressButton(page, 'Allow notifications');
   await captureScreen(page, 'month', 'Overdue');
+  await pressButton(page, /^Mark Deworming done/);
+  await captureScreen(page, 'care-form', 'Save care');
+  await pressButton(page, 'Close');
   await openTab(page, 'List');
   await captureScreen(page, 'list', 'Farrier');
 

@@ -1,5 +1,3 @@
-import type { Route } from '@playwright/test';
-
 import { MAX_PAGE_COUNT } from '@/models/prescription';
 
 import { getText, openTab, takePhoto } from '../support/app';
@@ -86,13 +84,13 @@ test('camera and uploads', async ({ page, context }) => {
   await pressButton(page, 'Save prescription');
   await captureScreen(page, 'upload-pending', 'Pending upload');
 
-  const uploadRoute = new Promise<Route>((resolve) => void page.route('**/media/*', resolve));
+  await page.route('**/media/*', (route) => route.fulfill({ status: 413 }));
   await context.setOffline(false);
+  await captureScreen(page, 'upload-failed', 'Failed');
+  await page.route('**/media/*', () => undefined);
+  await pressButton(page, 'Retry 2 pages');
   await captureScreen(page, 'upload-in-progress', 'Sending');
 
-  await page.route('**/media/*', (route) => route.fulfill({ status: 413 }));
-  await (await uploadRoute).fulfill({ status: 413 });
-  await captureScreen(page, 'upload-failed', 'Failed');
   await pressButton(page, 'Back');
   await captureScrolledScreen(page, 'upload-pending-list', 'Pending upload');
   await pressButton(page, 'Back');

@@ -1,5 +1,3 @@
-import type { Route } from '@playwright/test';
-
 import { buildHorse } from '@/test/builders';
 
 import { enterSmsCode, getButton, getField, openTab, signInWithRecords } from '../support/app';
@@ -39,7 +37,11 @@ test('referral activation and account deletion', async ({ page, context }) => {
   await pressButton(page, 'Activate');
   await pressButton(page, 'Hide banner');
   await captureScreen(page, 'referral-code', '6-digit code');
+  await enterSmsCode(page, phone);
+  await getButton(page, 'Share code').waitFor();
   await pressButton(page, 'Back');
+  await pressButton(page, 'Notifications, 1 unread');
+  await captureScreen(page, 'referral-notification', 'Mark all as read');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Delete account');
@@ -84,16 +86,17 @@ test('pending and rejected changes', async ({ page, context }) => {
 test('unreachable server', async ({ page }) => {
   await signInToDemoAccount(page);
   await openTab(page, 'Settings');
-  const pullRoute = new Promise<Route>((resolve) => void page.route('**/sync/pull*', resolve));
-  await pressButton(page, 'Sync now');
-  await captureWhenVisible(getButton(page, 'Syncing…'), 'sync-in-progress');
-
   await page.route('**/sync/pull*', (route) => route.abort());
-  await (await pullRoute).abort();
+  await pressButton(page, 'Sync now');
   await captureScreen(page, 'sync-failed', /^The last sync failed/);
   for (let attempt = 0; attempt < FAILURE_COUNT_TO_NOTIFY; attempt += 1) await pressButton(page, 'Sync now');
   await pressButton(page, /^Notifications.*unread/);
   await captureScreen(page, 'sync-problem-notification', 'Sync problem');
+  await pressButton(page, 'Back');
+
+  await page.route('**/sync/pull*', () => undefined);
+  await pressButton(page, 'Sync now');
+  await captureWhenVisible(getButton(page, 'Syncing…'), 'sync-in-progress');
 });
 
 test('referral that has not been pulled', async ({ page }) => {
