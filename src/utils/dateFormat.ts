@@ -114,7 +114,7 @@ export function formatTimeAgo(value: DateInput, now = new Date()): string {
   const date = parseDateInput(value);
   const minuteCount = differenceInMinutes(now, date);
   const dayCount = differenceInCalendarDays(now, date);
-  if (minuteCount < 1) return 'Just now';
+  if (minuteCount < 1) return preventLineBreaks('Just now');
   if (minuteCount < 60) return preventLineBreaks(`${minuteCount} min ago`);
   if (dayCount === 0) return preventLineBreaks(`${Math.floor(minuteCount / 60)} h ago`);
   if (dayCount >= 7) return formatShortDate(date, now);

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { SkeletonList } from '@/components/feedback/SkeletonList';
+import { Column } from '@/components/layout/Column';
 import { useScrollProps } from '@/components/layout/useScrollProps';
 import type { QueryResult } from '@/store/queryResult';
 
@@ -21,8 +22,10 @@ export function QueryBoundary<Data>({ query, listHeader, children }: Props<Data>
   if (query.isError && !listHeader) return <ErrorState onRetry={query.refetch} />;
   return (
     <ScrollView {...scrollProps}>
-      {listHeader}
-      {query.isError ? <ErrorState isCompact onRetry={query.refetch} /> : <SkeletonList />}
+      <Column>
+        {listHeader}
+        {query.isError ? <ErrorState isCompact onRetry={query.refetch} /> : <SkeletonList />}
+      </Column>
     </ScrollView>
   );
 }
