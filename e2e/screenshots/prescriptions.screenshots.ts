@@ -87,7 +87,10 @@ test('camera and uploads', async ({ page, context }) => {
   await page.route('**/media/*', (route) => route.fulfill({ status: 413 }));
   await context.setOffline(false);
   await captureScreen(page, 'upload-failed', 'Failed');
-  await page.route('**/media/*', () => undefined);
+  // Only uploads stall, because they would wait behind a stalled download.
+  await page.route('**/media/*', (route) =>
+    route.request().method() === 'GET' ? route.continue() : undefined,
+  );
   await pressButton(page, 'Retry 2 pages');
   await captureScreen(page, 'upload-in-progress', 'Sending');
 
