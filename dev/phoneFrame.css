@@ -6,6 +6,15 @@ html {
   scrollbar-width: none;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. The stack's `display: none` would measure every row of its
+ * list at zero, and a scrolled list could then come back blank.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 @media (min-width: 600px) {
   html {
     display: flex;
