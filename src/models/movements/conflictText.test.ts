@@ -34,6 +34,12 @@ describe('describeConflict', () => {
       [buildExit(BARN)],
       'Éclair left Main Barn on 1 Jan 2027, 09:00, but no entry comes before that.',
     ],
+    [
+      'the entry of a move alone at the start',
+      [buildMove(BARN, MEADOW).slice(1)],
+      'Éclair entered River Meadow on 1 Jan 2027, 09:00. ' +
+        'That is half of a move, and its other half was deleted. Change its reason, or delete it too.',
+    ],
   ])('explains %s', (_description, steps, expectedText) => {
     const [conflict] = findConflicts(buildHistory(ECLAIR, ...steps));
 

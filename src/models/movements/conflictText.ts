@@ -12,7 +12,7 @@ const CAUSES: Readonly<Record<ConflictCode, string>> = {
   missing_entry: 'Either an entry is missing between them, or one of the two is extra.',
   missing_move: 'Either a move is missing between them, or one of the two is extra.',
   unpaired_transfer:
-    'The second is half of a move, and its other half was deleted. Change its reason, or delete it too.',
+    'That is half of a move, and its other half was deleted. Change its reason, or delete it too.',
 };
 
 function getVerb({ type, reason }: MovementDraft): string {
@@ -30,6 +30,7 @@ export function describeConflict(
   const describeStep = (step: MovementDraft): string =>
     `${getVerb(step)} ${getPlaceName(places, step.placeId)} on ${formatDateTime(step.at)}`;
 
+  if (code === 'unpaired_transfer') return `${horseName} ${describeStep(movement)}. ${CAUSES[code]}`;
   if (!previous) return `${horseName} ${describeStep(movement)}, but no entry comes before that.`;
   return `${horseName} ${describeStep(previous)}, then ${describeStep(movement)}. ${CAUSES[code]}`;
 }

@@ -35,14 +35,15 @@ describe('findConflicts', () => {
       [buildEntry(BARN), buildExit(BARN, { reason: 'death' }), buildEntry(BARN)],
     ],
     ['a birth after an entry', 'late_birth', [buildEntry(BARN), buildEntry(BARN, { reason: 'birth' })]],
-    [
-      'the exit of a move without its entry',
-      'unpaired_transfer',
-      [buildEntry(BARN), buildMove(BARN, MEADOW).slice(0, 1)],
-    ],
   ])('reports %s as %s', (_, code, steps) => {
     const history = buildHistory(ECLAIR, ...steps);
 
     expect(findConflicts(history)).toEqual([{ code, previous: history.at(-2), movement: history.at(-1) }]);
+  });
+
+  it('reports half of a move without involving the previous movement', () => {
+    const history = buildHistory(ECLAIR, buildEntry(BARN), buildMove(BARN, MEADOW).slice(0, 1));
+
+    expect(findConflicts(history)).toEqual([{ code: 'unpaired_transfer', movement: history.at(-1) }]);
   });
 });

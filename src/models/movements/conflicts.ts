@@ -8,7 +8,10 @@ export type ConflictCode =
 
 export type ConflictFields = Pick<Movement, 'type' | 'placeId' | 'reason' | 'transferId'>;
 
-/** `movement` cannot directly follow `previous`, which is undefined at the start of a history. */
+/**
+ * `movement` cannot directly follow `previous`. That is undefined at the start of a history, and for an
+ * `unpaired_transfer`, which concerns `movement` alone.
+ */
 export interface Conflict<Item extends ConflictFields = MovementDraft> {
   readonly code: ConflictCode;
   readonly previous: Item | undefined;
@@ -29,10 +32,11 @@ function getConflictCode(
 /** Returns the impossible steps in one horse's `history`, which must be ordered oldest first. */
 export function findConflicts<Item extends ConflictFields>(history: readonly Item[]): Conflict<Item>[] {
   const transfers = groupBy(history, ({ transferId }) => transferId);
-  return history.flatMap((movement, index) => {
+  return history.flatMap((movement, index): Conflict<Item>[] => {
     const previous = history[index - 1];
+    const code = getConflictCode(previous, movement);
+    if (code) return [{ code, previous, movement }];
     const isUnpaired = movement.transferId !== null && transfers.get(movement.transferId)?.length === 1;
-    const code = getConflictCode(previous, movement) ?? (isUnpaired ? 'unpaired_transfer' : null);
-    return code ? [{ code, previous, movement }] : [];
+    return isUnpaired ? [{ code: 'unpaired_transfer', previous: undefined, movement }] : [];
   });
 }
