@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme';
@@ -8,7 +8,7 @@ import { Card } from '../Card';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 import { Column } from '../layout/Column';
-import { DOUBLE_TAP_INTERVAL_MS } from '../useDoubleTapGuard';
+import { useIsNewlyShown } from '../useDoubleTapGuard';
 
 export type DialogText = {
   readonly title: string;
@@ -36,6 +36,8 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  // A double tap on the control that opens a dialog must not also answer it.
+  const isNewlyShown = useIsNewlyShown(actions);
   return (
     <Overlay label={title} position="center" onDismiss={onCancel}>
       <Card style={styles.dialog}>
@@ -58,27 +60,14 @@ export function Dialog({
           <Button label={cancelLabel} variant="tonal" tone="neutral" onPress={onCancel} />
         </Column>
       </Card>
-      <DoubleTapBlocker />
+      {isNewlyShown && (
+        <View
+          testID="double-tap-blocker"
+          onStartShouldSetResponder={() => true}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Overlay>
-  );
-}
-
-/** Covers a new dialog, so that a double tap on the control that opened it cannot also answer it. */
-function DoubleTapBlocker(): ReactElement | null {
-  const [isBlocking, setIsBlocking] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isBlocking) return null;
-  return (
-    <View
-      testID="double-tap-blocker"
-      onStartShouldSetResponder={() => true}
-      style={StyleSheet.absoluteFill}
-    />
   );
 }
 

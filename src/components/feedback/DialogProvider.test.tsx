@@ -70,6 +70,17 @@ it('queues a dialog that is requested while another is open', async () => {
   expect(onResult).toHaveBeenCalledWith([false, true]);
 });
 
+it('blocks touches again when a queued dialog opens', async () => {
+  await openDialog(({ confirmAction, showMessage }) =>
+    Promise.all([confirmAction(DELETE_OPTIONS), showMessage({ title: 'Export failed' })]),
+  );
+  act(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
+
+  await pressControl('Delete');
+
+  expect(screen.getByTestId('double-tap-blocker')).toBeOnTheScreen();
+});
+
 it('cancels a request for the dialog that is already open', async () => {
   const onResult = await openDialog(({ confirmAction }) =>
     Promise.all([confirmAction(DELETE_OPTIONS), confirmAction(DELETE_OPTIONS)]),

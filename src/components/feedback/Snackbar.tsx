@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
@@ -6,7 +6,7 @@ import { createThemedStyles, MAX_BAR_FONT_SCALE } from '@/theme';
 import type { ButtonAction } from '../Button';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { DOUBLE_TAP_INTERVAL_MS } from '../useDoubleTapGuard';
+import { useIsNewlyShown } from '../useDoubleTapGuard';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -18,13 +18,8 @@ type Props = { readonly options: SnackbarOptions; readonly onHide: () => void };
 export function Snackbar({ options, onHide }: Props): ReactElement {
   const styles = useStyles();
   const { message, action } = options;
-  const [enabledAction, setEnabledAction] = useState<ButtonAction>();
-
   // Undo appears where a form's Save button was, so the second tap of a double tap must not reach it.
-  useEffect(() => {
-    const timeout = setTimeout(() => setEnabledAction(action), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, [action]);
+  const isNewlyShown = useIsNewlyShown(options);
 
   // Depends on the identity of `options`, so repeating a message announces it again and restarts the timeout.
   useEffect(() => {
@@ -49,7 +44,7 @@ export function Snackbar({ options, onHide }: Props): ReactElement {
         {message}
       </Text>
       {action && (
-        <Touchable disabled={action !== enabledAction} onPress={handleActionPress} style={styles.action}>
+        <Touchable disabled={isNewlyShown} onPress={handleActionPress} style={styles.action}>
           <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="labelStrong" color="inversePrimary">
             {action.label}
           </Text>

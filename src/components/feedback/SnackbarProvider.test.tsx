@@ -8,6 +8,7 @@ import { Text } from '../Text';
 import { Snackbar } from './Snackbar';
 import { useSnackbar } from './SnackbarProvider';
 import { Screen } from '../layout/Screen';
+import { DOUBLE_TAP_INTERVAL_MS } from '../useDoubleTapGuard';
 
 function SaveButton({ onUndo }: { readonly onUndo?: () => void }) {
   const { showSnackbar } = useSnackbar();
@@ -57,7 +58,7 @@ it('runs the action and hides, so that the action cannot run twice', async () =>
   const onUndo = jest.fn();
   await renderComponent(<SaveButton onUndo={onUndo} />);
   await pressControl('Save');
-  advanceTime(500);
+  advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
   await pressControl('Undo');
 
@@ -69,7 +70,7 @@ it('ignores a press of the action that follows the save as quickly as a double t
   const onUndo = jest.fn();
   await renderComponent(<SaveButton onUndo={onUndo} />);
   await pressControl('Save');
-  advanceTime(300);
+  advanceTime(DOUBLE_TAP_INTERVAL_MS - 1);
 
   await pressControl('Undo');
 

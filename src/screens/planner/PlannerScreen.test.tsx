@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/useDoubleTapGuard';
 import type { PlannedAct } from '@/models/records';
 import { updateNotificationPrefs } from '@/storage/repositories/notificationPrefs';
 import { listOpenPlannedActs } from '@/storage/repositories/plannedActs';
@@ -71,7 +72,7 @@ describe('planner', () => {
   it('undoes a completion', async () => {
     const { listOpenActs } = await openPlanner(weeklyAct);
     await pressButton(DONE_BUTTON);
-    await act(() => jest.advanceTimersByTimeAsync(500));
+    await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
 
     await pressButton('Undo');
 
