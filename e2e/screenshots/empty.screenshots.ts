@@ -1,7 +1,13 @@
 import { buildHorse, buildMovement, buildPlace } from '@/test/builders';
 
 import { getField, openTab, signInWithRecords } from '../support/app';
-import { chooseFromLibrary, PHOTO_PATH, pressButton, selectRadio } from './support/actions';
+import {
+  chooseFromLibrary,
+  PHOTO_PATH,
+  pressButton,
+  selectRadio,
+  waitForCameraDenial,
+} from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { test } from './support/fixtures';
 
@@ -38,6 +44,7 @@ test('an account without records', async ({ page }) => {
   await openTab(page, 'Prescriptions');
   await captureScrolledScreen(page, 'horse-prescriptions', 'No prescriptions yet');
   await pressButton(page, 'Add a prescription');
+  await waitForCameraDenial(page);
   await chooseFromLibrary(page, PHOTO_PATH);
   await pressButton(page, 'Done');
   await pressButton(page, /^Care record:/);

@@ -1,4 +1,5 @@
 import { buildHorse, buildPlannedAct } from '@/test/builders';
+import { buildActDueAt, buildPlannerRecords, WEEKLY } from '@/test/plannerRecords';
 
 import { openTab, signInWithRecords } from '../support/app';
 import { pressButton, selectRadio } from './support/actions';
@@ -55,4 +56,13 @@ test('completion of the only act', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^Mark .*done/);
   await captureScreen(page, 'list-all-done', 'All done');
+});
+
+test('later occurrence of a repeating act', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-09T09:00+01:00');
+  await signInWithRecords(page, buildPlannerRecords(buildActDueAt('2027-01-12T08:00+01:00', WEEKLY)));
+  await openTab(page, 'Planner');
+  await pressButton(page, 'Allow notifications');
+  await pressButton(page, /^19 January 2027/);
+  await captureScrolledScreen(page, 'month-repeat', 'Repeat');
 });

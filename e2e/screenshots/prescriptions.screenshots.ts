@@ -1,7 +1,14 @@
 import { MAX_PAGE_COUNT } from '@/models/prescription';
 
 import { getText, openTab, takePhoto } from '../support/app';
-import { chooseFromLibrary, openHorse, pauseCamera, PHOTO_PATH, pressButton } from './support/actions';
+import {
+  chooseFromLibrary,
+  openHorse,
+  pauseCamera,
+  PHOTO_PATH,
+  pressButton,
+  waitForCameraDenial,
+} from './support/actions';
 import { captureScreen, captureScrolledScreen } from './support/capture';
 import { signInToDemoAccount } from './support/demoAccount';
 import { test } from './support/fixtures';
@@ -37,6 +44,7 @@ test('detail, viewer, form and denied camera', async ({ page }) => {
 
 test('library', async ({ page }) => {
   await pressButton(page, 'Add a prescription');
+  await waitForCameraDenial(page);
   await chooseFromLibrary(page, { name: 'corrupt.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
   await captureScreen(page, 'library-unreadable', /couldn’t be read/);
   await chooseFromLibrary(page, PHOTO_PATH);

@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-import { getButton } from '../../support/app';
+import { getButton, getText } from '../../support/app';
 
 export const PHOTO_PATH = 'server/dev/demo/pages/abscess.jpg';
 
@@ -27,6 +27,11 @@ export async function chooseFromLibrary(page: Page, files: Parameters<FileChoose
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from library');
   await (await fileChooser).setFiles(files);
+}
+
+/** The denial replaces the camera's library button, so a press before it can be lost. */
+export async function waitForCameraDenial(page: Page) {
+  await getText(page, 'Allow camera in Settings').waitFor();
 }
 
 /** A moving preview never gives a stable screenshot. */
