@@ -22,6 +22,7 @@ describe('searchHorses', () => {
     ['coeur', ['Cœur-Vaillant']],
     ['coeur vaillant', ['Cœur-Vaillant']],
     ["l'etoile", ['L’Étoile']],
+    ['fleur-100', ['Fleur 100%']],
     ['806 114', ['Éclair']],
     ['٨٠٦', ['Éclair']],
     ['930k', ['Eden']],
