@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildHorse } from '@/test/builders';
+import { buildHorse, buildPlace } from '@/test/builders';
 
 import { getButton, getField, getText, openTab, signIn, signInWithRecords } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -83,4 +83,18 @@ test('the tabs of Horse detail keep their scroll position on a switch', async ({
 
   await expect(getButton(page, 'Plan an act')).toBeVisible();
   expect(await planTab.boundingBox()).toMatchObject({ y: expectedY });
+});
+
+test('a scrolled list keeps its rows after a movement is saved', async ({ page }) => {
+  const horses = Array.from({ length: 100 }, (_, index) => buildHorse({ name: `Horse ${100 + index}` }));
+  await signInWithRecords(page, { horse: horses, place: [buildPlace()] });
+  // Row by row, because the list mounts only the rows near the viewport.
+  for (const { name } of horses.slice(0, 40)) await getText(page, name).scrollIntoViewIfNeeded();
+
+  await getButton(page, 'Record entry for Horse 140').click();
+  await page.getByRole('radio', { name: 'Purchase' }).click();
+  await getButton(page, 'Save entry').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Record exit for Horse 140')).toBeInViewport();
 });
