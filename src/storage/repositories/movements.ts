@@ -17,7 +17,7 @@ import { ValidationError } from '@/models/validation';
 import type { Transaction } from '../database';
 import { saveRecords } from '../records';
 import { getMovementWithHorse, listHorsesOfMovements, listHorsesWithLatestMovement } from './movementHistory';
-import { listPlaces } from './places';
+import { findPlaces, listPlaces } from './places';
 
 export interface MovementInput extends NewMovement {
   readonly horseIds: readonly string[];
@@ -51,8 +51,9 @@ export async function recordMovements(
   transaction: Transaction,
   { horseIds, mode, placeId, at, reason, counterpart, note }: MovementInput,
 ): Promise<string[]> {
-  const places = await listPlaces(transaction);
   const horses = await listHorsesWithLatestMovement(transaction, horseIds);
+  const lastPlaceIds = horses.flatMap(({ latestMovement }) => latestMovement?.placeId ?? []);
+  const places = await findPlaces(transaction, [placeId, ...lastPlaceIds]);
   assertPlaceExists(places, placeId);
   if (horses.length < new Set(horseIds).size) {
     throw new ValidationError('horseIds', 'A horse you chose was deleted. Choose the horses again.');

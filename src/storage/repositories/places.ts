@@ -12,10 +12,13 @@ export async function listPlaces(reader: SqlReader): Promise<Place[]> {
   return sortByText(places, (place) => place.name);
 }
 
+export function findPlaces(reader: SqlReader, placeIds: readonly string[]): Promise<Place[]> {
+  const sql = 'SELECT * FROM visible_places WHERE id IN (SELECT value FROM json_each(?))';
+  return selectRecords(reader, 'place', sql, [JSON.stringify(placeIds)]);
+}
+
 export async function getPlace(reader: SqlReader, placeId: string): Promise<Place | null> {
-  const [place] = await selectRecords(reader, 'place', 'SELECT * FROM visible_places WHERE id = ?', [
-    placeId,
-  ]);
+  const [place] = await findPlaces(reader, [placeId]);
   return place ?? null;
 }
 
