@@ -26,7 +26,7 @@ export const registerMigration = `
     updatedAt TEXT NOT NULL,
     deleted INTEGER NOT NULL
   );
-  CREATE INDEX horses_by_microchip ON horses (microchip) WHERE microchip IS NOT NULL;
+  CREATE INDEX horses_by_microchip ON horses (microchip) WHERE deleted = 0 AND microchip IS NOT NULL;
 
   CREATE TABLE movements (
     id TEXT PRIMARY KEY,
